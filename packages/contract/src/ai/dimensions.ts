@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { outgoingText, type AiRoute } from './shared';
+
+export const dimensionsRoute = {
+  path: '/ai/dimensions',
+  request: z.object({ name: outgoingText(LIMITS.name.max).trim().min(1) }),
+  reply: z
+    .array(z.object({ name: z.string(), description: z.string() }))
+    .min(LIMITS.proposedDimensions.min)
+    .max(LIMITS.proposedDimensions.max),
+} satisfies AiRoute;

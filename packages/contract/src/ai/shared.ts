@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { momentTypeSchema, resistanceSchema } from '../records';
+import { daySchema } from '../time';
+
+/** Stands for a record's id in one exchange with the AI. */
+export const aliasSchema = z.string().regex(/^[\w-]{1,24}$/);
+
+/** A placeholder can be several times as long as the name that it hides. */
+const PLACEHOLDER_GROWTH = 8;
+
+/** Outgoing text whose original had at most `originalMax` characters. */
+export function outgoingText(originalMax: number): z.ZodString {
+  return z.string().max(originalMax * PLACEHOLDER_GROWTH);
+}
+
+export const aiDimensionSchema = z.object({
+  alias: aliasSchema,
+  name: outgoingText(LIMITS.name.max),
+  description: outgoingText(LIMITS.dimensionDescription).optional(),
+});
+
+export const aiMomentSchema = z.object({
+  alias: aliasSchema,
+  text: outgoingText(LIMITS.reflectText),
+  date: daySchema.optional(),
+  dimensionAlias: aliasSchema.optional(),
+  momentType: momentTypeSchema.optional(),
+  resistance: resistanceSchema.optional(),
+  tags: z
+    .array(outgoingText(LIMITS.tag))
+    .max(LIMITS.tagsPerMoment + LIMITS.aiTagsPerMoment)
+    .optional(),
+});
+export type AiMoment = z.infer<typeof aiMomentSchema>;
+
+/** One AI route. The server and the client both read its path and shapes from here. */
+export interface AiRoute<Request extends z.ZodType = z.ZodType, Reply extends z.ZodType = z.ZodType> {
+  path: `/ai/${string}`;
+  request: Request;
+  reply: Reply;
+}
+
+/** Set on every AI reply while the stand-in answers in place of Gemini. */
+export const DEMO_HEADER = 'x-demo-output';

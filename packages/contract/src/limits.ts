@@ -1,0 +1,23 @@
+/** Lengths count Unicode code points, after trimming. */
+export const LIMITS = {
+  name: { min: 2, max: 40 },
+  dimensionDescription: 140,
+  dimensionsPerQuality: 8,
+  proposedDimensions: { min: 3, max: 6 },
+  quickText: 280,
+  reflectText: 4000,
+  resistance: { min: 1, max: 10, initial: 5 },
+  tag: 40,
+  tagsPerMoment: 10,
+  aiTagsPerMoment: 3,
+  analysisBatch: 10,
+  shortestAnalysedText: 3,
+  coachMessage: 1000,
+  coachReply: 8000,
+  coachMoments: 30,
+  coachHistory: 12,
+  coachCallsPerDay: 50,
+  cardTitle: 60,
+  cardText: 600,
+  purgeAfterDays: 30,
+} as const;

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { boundedText } from '../text';
+import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
+
+export const coachMessageSchema = envelopeSchema.extend({
+  type: z.literal('coachMessage'),
+  qualityId: idSchema,
+  role: z.enum(['user', 'coach']),
+  text: boundedText('The message', 1, LIMITS.coachReply),
+  citedMomentIds: z
+    .array(idSchema)
+    .max(2 * LIMITS.coachMoments)
+    .default([]),
+  status: z.enum(['sent', 'pending', 'failed']).default('sent'),
+  /** The Scene Card that this message set out to talk through. */
+  sceneCardId: idSchema.nullable().default(null),
+  risk: z.boolean().default(false),
+  demo: demoFlagSchema,
+});
+export type CoachMessage = z.infer<typeof coachMessageSchema>;

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { boundedText, lengthOf } from '../text';
+import { instantSchema, utcOffsetSchema } from '../time';
+import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
+
+export const momentTypeSchema = z.enum(['win', 'setback', 'trigger', 'insight', 'habit slip']);
+export type MomentType = z.infer<typeof momentTypeSchema>;
+
+export const sentimentSchema = z.enum(['positive', 'neutral', 'negative']);
+export type Sentiment = z.infer<typeof sentimentSchema>;
+
+export const tagSchema = boundedText('A tag', 1, LIMITS.tag);
+
+const RESISTANCE_RULE = `Resistance is a whole number from ${LIMITS.resistance.min} to ${LIMITS.resistance.max}.`;
+export const resistanceSchema = z
+  .int(RESISTANCE_RULE)
+  .min(LIMITS.resistance.min, RESISTANCE_RULE)
+  .max(LIMITS.resistance.max, RESISTANCE_RULE);
+
+/** What a machine adds to a moment. It describes the text beside it and merges on `analysedAt`. */
+export const analysisSchema = z.object({
+  sentiment: sentimentSchema.nullable().default(null),
+  sentimentScore: z.number().min(-1).max(1).nullable().default(null),
+  aiTags: z.array(tagSchema).max(LIMITS.aiTagsPerMoment).default([]),
+  analysisState: z.enum(['pending', 'done', 'failed', 'skipped']).default('pending'),
+  risk: z.boolean().default(false),
+  demo: demoFlagSchema,
+  analysedAt: instantSchema.nullable().default(null),
+});
+export type Analysis = z.infer<typeof analysisSchema>;
+
+export const momentSchema = envelopeSchema
+  .extend({
+    type: z.literal('moment'),
+    dimensionId: idSchema,
+    kind: z.enum(['quick', 'reflect']),
+    text: boundedText('The text', 1, LIMITS.reflectText),
+    momentType: momentTypeSchema.nullable().default(null),
+    resistance: resistanceSchema.nullable().default(null),
+    tags: z.array(tagSchema).max(LIMITS.tagsPerMoment, `Use at most ${LIMITS.tagsPerMoment} tags.`).default([]),
+    occurredAt: instantSchema,
+    utcOffset: utcOffsetSchema,
+    keptFromEndo: z.boolean().default(false),
+    ...analysisSchema.shape,
+  })
+  .refine(({ kind, text }) => kind === 'reflect' || lengthOf(text) <= LIMITS.quickText, {
+    path: ['text'],
+    error: `A quick capture can be at most ${LIMITS.quickText} characters.`,
+  });
+export type Moment = z.infer<typeof momentSchema>;

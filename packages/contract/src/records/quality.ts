@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { boundedText } from '../text';
+import { envelopeSchema, idSchema } from './envelope';
+
+export const nameSchema = boundedText('The name', LIMITS.name.min, LIMITS.name.max);
+
+export const qualitySchema = envelopeSchema.extend({
+  type: z.literal('quality'),
+  name: nameSchema,
+  isCustom: z.boolean().default(false),
+  status: z.enum(['active', 'archived']).default('active'),
+});
+export type Quality = z.infer<typeof qualitySchema>;
+
+export const dimensionDraftSchema = z.object({
+  name: nameSchema,
+  description: boundedText('The description', 0, LIMITS.dimensionDescription).default(''),
+});
+export type DimensionDraft = z.infer<typeof dimensionDraftSchema>;
+
+export const dimensionSchema = envelopeSchema.extend({
+  type: z.literal('dimension'),
+  qualityId: idSchema,
+  ...dimensionDraftSchema.shape,
+  sortOrder: z.int().default(0),
+});
+export type Dimension = z.infer<typeof dimensionSchema>;

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { boundedText } from '../text';
+import { envelopeSchema } from './envelope';
+
+/** The person's own say on one word: always hide it from the AI, or never. */
+export const wordRuleSchema = envelopeSchema.extend({
+  type: z.literal('wordRule'),
+  word: boundedText('The word', 1, 100),
+  hide: z.boolean(),
+});
+export type WordRule = z.infer<typeof wordRuleSchema>;

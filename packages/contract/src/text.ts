@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+/** The one measure of length: code points after trimming, so an emoji is not two characters. */
+export function lengthOf(text: string): number {
+  return text.trim().replace(SURROGATE_PAIR, '.').length;
+}
+
+/** Trimmed text of `min` to `max` characters. `label` starts the message that a person reads. */
+export function boundedText(label: string, min: number, max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .check(({ value, issues }) => {
+      const length = lengthOf(value);
+      const refuse = (problem: string): number =>
+        issues.push({ code: 'custom', input: value, message: `${label} ${problem}` });
+      if (length > max) refuse(`can be at most ${max} characters; this is ${length}.`);
+      else if (length < min) refuse(length === 0 ? 'is required.' : `needs at least ${min} characters.`);
+    });
+}
+
+/** Removes what people do not mean when they compare text: case, accents, quote style and spacing. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\ufe0f]/g, '')
+    .replace(/[‘’‛ʼ`“”„ßςøłđıæœ]/g, (letter) => PLAIN_FORMS[letter] ?? "'")
+    .replace(/[\s\0]{2,}|[^\S ]|\0/g, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
+const PLAIN_FORMS: Record<string, string> = {
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  ß: 'ss',
+  ς: 'σ',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+/** "Work", " work" and "#work" are one tag. */
+export function tidyTags(tags: readonly string[]): string[] {
+  const tidy = tags.map((tag) =>
+    tag
+      .normalize('NFC')
+      .replace(/^[\s#]+/, '')
+      .replace(/\s+/g, ' ')
+      .trim()
+      .toLowerCase(),
+  );
+  return [...new Set(tidy)].filter(Boolean);
+}

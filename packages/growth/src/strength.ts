@@ -1,0 +1,48 @@
+import type { Day } from '@growth-journal/contract';
+import { daysBetween, weeksBetween } from './calendar';
+
+/** One Dimension's moments in one week. Unanalysed moments count, but not in the mean. */
+export interface WeekTotals {
+  weekStart: Day;
+  momentCount: number;
+  meanSentiment: number | null;
+  avgResistance: number | null;
+}
+
+export interface DimensionWeekStat {
+  weekStart: Day;
+  momentCount: number;
+  avgResistance: number | null;
+  strength: number;
+}
+
+export const ATTENTION = { quietDays: 14, weakBelow: 40 } as const;
+
+export function strengthOf({ meanSentiment, avgResistance, momentCount }: Omit<WeekTotals, 'weekStart'>): number {
+  const resistanceTerm = avgResistance === null ? 0 : 2 * (5.5 - avgResistance);
+  const exact = 50 + 30 * (meanSentiment ?? 0) + resistanceTerm + 2 * Math.min(momentCount, 5);
+  // Binary fractions can leave an exact half a hair short, which would round it down.
+  return Math.min(100, Math.max(0, Math.round(exact + 1e-9)));
+}
+
+/** Every week from the first of `totals` (oldest first) to today's. Empty weeks carry the strength forward. */
+export function weeklyStats(totals: readonly WeekTotals[], today: Day): DimensionWeekStat[] {
+  const first = totals[0];
+  const last = totals.at(-1);
+  if (!first || !last) return [];
+  const byWeek = new Map(totals.map((week) => [week.weekStart, week]));
+  let strength = strengthOf(first);
+  return weeksBetween(first.weekStart, last.weekStart > today ? last.weekStart : today).map((weekStart) => {
+    const week = byWeek.get(weekStart);
+    if (week) strength = strengthOf(week);
+    return { weekStart, momentCount: week?.momentCount ?? 0, avgResistance: week?.avgResistance ?? null, strength };
+  });
+}
+
+export type AttentionReason = 'quiet' | 'weak';
+
+/** `lastActive` is the day of the latest moment, or of the Dimension's creation if it has none. */
+export function attentionReason(lastActive: Day, strength: number | null, today: Day): AttentionReason | null {
+  if (daysBetween(lastActive, today) >= ATTENTION.quietDays) return 'quiet';
+  return strength !== null && strength < ATTENTION.weakBelow ? 'weak' : null;
+}

@@ -1,0 +1,25 @@
+packages:
+  - apps/*
+  - packages/*
+  - e2e
+  - eval
+  - bench
+
+allowBuilds:
+  pnpm: true
+  esbuild: false
+  '@parcel/watcher': false
+  unrs-resolver: false
+  '@google/genai': false
+  protobufjs: false
+
+minimumReleaseAgeExclude:
+  - babel-preset-expo@58.0.33
+  - zod@4.7.3
+
+overrides:
+  '@react-native/metro-config': 0.88.2
+
+permissions:
+  expo-sqlite:
+    skills: false
