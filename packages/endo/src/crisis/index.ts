@@ -1,0 +1,2 @@
+export { helplinesFor, type Helpline } from './helplines';
+export { showsRisk } from './showsRisk';
