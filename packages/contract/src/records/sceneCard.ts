@@ -41,6 +41,8 @@ export const sceneCardSchema = envelopeSchema.extend({
   steps: loopStepsSchema.nullable().default(null),
   status: z.enum(['new', 'trying', 'archived']).default('new'),
   tryingSince: instantSchema.nullable().default(null),
+  /** When the person last answered an offer to make the step smaller. */
+  planSettledAt: instantSchema.nullable().default(null),
   /** Why the person said "Not me"; empty when they gave no reason, null when they never said it. */
   notMeReason: boundedText('The reason', 0, LIMITS.quickText).nullable().default(null),
   demo: demoFlagSchema,

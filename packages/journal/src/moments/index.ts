@@ -1,0 +1,12 @@
+export {
+  analysisBacklog,
+  dueForAnalysis,
+  endAnalysisBackoff,
+  nextAnalysisRetryAt,
+  retryAnalysis,
+  settleAnalyses,
+  type AnalysisResult,
+} from './analysis';
+export { averageResistance, countMoments, listMoments, withdrawnTexts, type MomentFilter } from './queries';
+export * from './surveys';
+export * from './writes';

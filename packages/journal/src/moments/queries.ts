@@ -1,0 +1,95 @@
+import { foldText, type Day, type Moment, type MomentType, type Sentiment } from '@growth-journal/contract';
+import { dayOfMoment } from '@growth-journal/growth';
+import type { Reader, SqlValue, Stored } from '../store';
+import { IN_QUALITY, NEWEST_FIRST } from '../store/momentIndex';
+import { selectRecords } from '../store/records';
+import { IN_LIST } from '../store/sql';
+
+export interface MomentFilter {
+  qualityId?: string;
+  dimensionId?: string;
+  momentType?: MomentType;
+  sentiment?: Sentiment;
+  /** Every word must stand in the text or the tags. */
+  search?: string;
+  /** Leaves out the moments kept from Endo. */
+  forEndo?: boolean;
+  from?: Day;
+  to?: Day;
+}
+
+const MOST_SEARCH_WORDS = 32;
+
+function searchWords(search: string): string[] {
+  const words = foldText(search)
+    .split(' ')
+    .map((word) => word.replace(/^#(?=.)/, ''));
+  return [...new Set(words)].filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+}
+
+/** The filter as SQL over `moment_index`. The `+` makes SQLite walk the table in order and stop early, not sort. */
+export function whereClause(filter: MomentFilter): { where: string; params: SqlValue[] } {
+  const candidates: [string, SqlValue | undefined][] = [
+    [`+dimension_id ${IN_QUALITY}`, filter.qualityId],
+    ['+dimension_id = ?', filter.dimensionId],
+    ['moment_type = ?', filter.momentType],
+    ['sentiment = ?', filter.sentiment],
+    ['kept = ?', filter.forEndo ? 0 : undefined],
+    ['day >= ?', filter.from],
+    ['day <= ?', filter.to],
+    ...searchWords(filter.search ?? '').map((word): [string, string] => ['instr(search_text, ?)', word]),
+  ];
+  const set = candidates.filter((pair): pair is [string, SqlValue] => pair[1] !== undefined);
+  return { where: set.map(([sql]) => sql).join(' AND ') || 'TRUE', params: set.map(([, value]) => value) };
+}
+
+/** Runs the rest of a query over `moment_index`, from its WHERE on, and gives the whole moments. */
+export function selectMoments(db: Reader, where: string, params: SqlValue[]): Promise<Stored<Moment>[]> {
+  return selectRecords<'moment'>(
+    db,
+    `SELECT body, sync_state FROM moment_index CROSS JOIN records USING (id) WHERE ${where}`,
+    params,
+  );
+}
+
+/** Newest first. For the next page, pass the last moment of this one as `after`. */
+export function listMoments(
+  db: Reader,
+  filter: MomentFilter,
+  limit: number,
+  after?: Moment,
+): Promise<Stored<Moment>[]> {
+  const { where, params } = whereClause(filter);
+  const older = after ? 'AND (day, occurred_at, moment_index.id) < (?, ?, ?)' : '';
+  const cursor = after ? [dayOfMoment(after), after.occurredAt, after.id] : [];
+  return selectMoments(db, `${where} ${older} ${NEWEST_FIRST} LIMIT ?`, [...params, ...cursor, limit]);
+}
+
+export async function countMoments(db: Reader, filter: MomentFilter): Promise<number> {
+  const { where, params } = whereClause(filter);
+  const [row] = await db.query<{ count: number }>(`SELECT count(*) AS count FROM moment_index WHERE ${where}`, params);
+  return row!.count;
+}
+
+export function momentsOfDimensions(db: Reader, dimensionIds: string[]): Promise<Stored<Moment>[]> {
+  return selectMoments(db, `dimension_id ${IN_LIST}`, [JSON.stringify(dimensionIds)]);
+}
+
+export async function averageResistance(db: Reader, filter: MomentFilter): Promise<number | null> {
+  const { where, params } = whereClause(filter);
+  const [row] = await db.query<{ mean: number | null }>(
+    `SELECT avg(resistance) AS mean FROM moment_index WHERE ${where}`,
+    params,
+  );
+  return row!.mean;
+}
+
+/** The texts of those among `ids` that are kept from Endo or deleted. Null stands for one whose text is gone. */
+export async function withdrawnTexts(db: Reader, ids: readonly string[]): Promise<(string | null)[]> {
+  const rows = await db.query<{ text: string | null }>(
+    `SELECT body -> 'text' AS text FROM json_each(?) AS wanted LEFT JOIN records ON records.id = wanted.value
+     WHERE NOT EXISTS (SELECT 1 FROM moment_index WHERE moment_index.id = wanted.value AND kept = 0)`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(({ text }) => JSON.parse(text ?? 'null') as string | null);
+}

@@ -1,0 +1,72 @@
+import type { Day, MomentType } from '@growth-journal/contract';
+import type { Reader } from '../store';
+import { NEWEST_FIRST } from '../store/momentIndex';
+import { queryJson } from '../store/sql';
+import { whereClause, type MomentFilter } from './queries';
+
+/** Enough of a moment to decide whether it is worth reading. */
+export interface MomentOutline {
+  id: string;
+  day: Day;
+  bytes: number;
+  momentType: MomentType | null;
+  resistance: number | null;
+  score: number | null;
+  tags: string[];
+}
+
+function survey<Row>(db: Reader, columns: string, filter: MomentFilter): Promise<Row[]> {
+  const { where, params } = whereClause(filter);
+  const rows = `SELECT * FROM moment_index WHERE ${where} ${NEWEST_FIRST}`;
+  return queryJson<Row[]>(db, `SELECT json_group_array(json_array(${columns})) FROM (${rows})`, params);
+}
+
+/** Every matching moment, newest first. */
+export async function momentOutlines(db: Reader, filter: MomentFilter): Promise<MomentOutline[]> {
+  const rows = await survey<[string, Day, number, MomentType | null, number | null, number | null, string[]]>(
+    db,
+    'id, day, octet_length(search_text), moment_type, resistance, score, json(tags)',
+    filter,
+  );
+  return rows.map(([id, day, bytes, momentType, resistance, score, tags]) => ({
+    id,
+    day,
+    bytes,
+    momentType,
+    resistance,
+    score,
+    tags,
+  }));
+}
+
+/** The folded text and tags of every matching moment, newest first. */
+export function searchableTexts(db: Reader, filter: MomentFilter): Promise<[id: string, text: string][]> {
+  return survey(db, 'id, search_text', filter);
+}
+
+const TAG_WINDOW = 300;
+
+/** The most used tags of the latest matching moments. */
+export async function commonTags(db: Reader, filter: MomentFilter, limit: number): Promise<string[]> {
+  const { where, params } = whereClause(filter);
+  const rows = await db.query<{ tag: string }>(
+    `SELECT value AS tag FROM (SELECT tags FROM moment_index WHERE ${where} ${NEWEST_FIRST} LIMIT ${TAG_WINDOW}),
+     json_each(tags) GROUP BY value ORDER BY count(*) DESC, value LIMIT ?`,
+    [...params, limit],
+  );
+  return rows.map(({ tag }) => tag);
+}
+
+/** Moment texts written or changed since `revision`, oldest change first, with the revision to go on from. */
+export async function textsChangedSince(
+  db: Reader,
+  revision: number,
+  limit: number,
+): Promise<{ texts: string[]; revision: number }> {
+  const rows = await db.query<{ revision: number; text: string }>(
+    `SELECT revision, body -> 'text' AS text FROM records
+     WHERE revision > ? AND +type = 'moment' AND deleted_at IS NULL ORDER BY revision LIMIT ?`,
+    [revision, limit],
+  );
+  return { texts: rows.map(({ text }) => JSON.parse(text) as string), revision: rows.at(-1)?.revision ?? revision };
+}

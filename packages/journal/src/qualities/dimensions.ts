@@ -1,0 +1,59 @@
+import { foldText, LIMITS, type Dimension, type DimensionDraft } from '@growth-journal/contract';
+import { momentsOfDimensions } from '../moments/queries';
+import { listChildren, RuleError, type Journal, type Reader, type Stored, type Transaction } from '../store';
+
+export async function listDimensions(db: Reader, qualityId: string): Promise<Stored<Dimension>[]> {
+  return (await listChildren(db, 'dimension', qualityId)).reverse().sort((a, b) => a.sortOrder - b.sortOrder);
+}
+
+export function checkDimensionNameIsFree(name: string, others: readonly DimensionDraft[]): void {
+  if (others.some((other) => foldText(other.name) === foldText(name))) {
+    throw new RuleError(`There is already a Dimension called ${name.trim()}.`, 'name');
+  }
+}
+
+export async function appendDimensions(tx: Transaction, qualityId: string, drafts: DimensionDraft[]): Promise<void> {
+  const existing = await listDimensions(tx, qualityId);
+  if (existing.length + drafts.length > LIMITS.dimensionsPerQuality) {
+    throw new RuleError(`A Quality can have at most ${LIMITS.dimensionsPerQuality} Dimensions.`);
+  }
+  drafts.forEach(({ name }, index) => checkDimensionNameIsFree(name, [...existing, ...drafts.slice(0, index)]));
+  const firstOrder = (existing.at(-1)?.sortOrder ?? -1) + 1;
+  await tx.createAll(
+    'dimension',
+    drafts.map(({ name, description }, index) => ({ name, description, qualityId, sortOrder: firstOrder + index })),
+  );
+}
+
+export function addDimension(journal: Journal, qualityId: string, draft: DimensionDraft): Promise<void> {
+  return journal.write(async (tx) => appendDimensions(tx, (await tx.require('quality', qualityId)).id, [draft]));
+}
+
+async function withSiblings(tx: Transaction, id: string): Promise<[Stored<Dimension>, Stored<Dimension>[]]> {
+  const dimension = await tx.require('dimension', id);
+  return [dimension, (await listDimensions(tx, dimension.qualityId)).filter((other) => other.id !== id)];
+}
+
+export function editDimension(journal: Journal, id: string, { name, description }: DimensionDraft): Promise<void> {
+  return journal.write(async (tx) => {
+    const [dimension, siblings] = await withSiblings(tx, id);
+    checkDimensionNameIsFree(name, siblings);
+    await tx.edit([dimension], { name, description });
+  });
+}
+
+/** A Dimension that has moments can go only once they have a sibling to move to. */
+export function deleteDimension(journal: Journal, id: string, moveToId: string | null): Promise<void> {
+  return journal.write(async (tx) => {
+    const [dimension, siblings] = await withSiblings(tx, id);
+    if (siblings.length === 0) throw new RuleError('A Quality needs at least one Dimension.');
+    const target = siblings.find((sibling) => sibling.id === moveToId);
+    const moments = await momentsOfDimensions(tx, [id]);
+    if (moments.length > 0 && !target) throw new RuleError('Choose where its moments should go.');
+    // The person did not touch these one by one, so an edit of theirs on another device must still win.
+    if (target) await tx.nudge(moments, { dimensionId: target.id });
+    const cards = (await listChildren(tx, 'sceneCard', dimension.qualityId)).filter((card) => card.dimensionId === id);
+    await tx.nudge(cards, { dimensionId: target?.id ?? null });
+    await tx.remove([dimension]);
+  });
+}

@@ -1,0 +1,33 @@
+import { instantAt, type PatternReport, type SceneCard } from '@growth-journal/contract';
+import { requeued } from './moments/analysis';
+import { selectMoments } from './moments/queries';
+import { listQualities } from './qualities';
+import { getRecords, listChildren, type Journal, type Stored } from './store';
+
+/** Deletes a record that nothing else belongs to. */
+export function deleteRecord(
+  journal: Journal,
+  type: 'checkIn' | 'coachMessage' | 'patternReport',
+  id: string,
+): Promise<void> {
+  return journal.write(async (tx) => tx.remove(await getRecords(tx, type, [id])));
+}
+
+export function clearThread(journal: Journal, qualityId: string): Promise<void> {
+  return journal.write(async (tx) => tx.remove(await listChildren(tx, 'coachMessage', qualityId)));
+}
+
+/** Once Gemini is on: demo analyses are queued again, and demo cards and reports that nobody touched go. */
+export function retireDemoOutput(journal: Journal): Promise<void> {
+  return journal.write(async (tx) => {
+    await tx.annotate(await selectMoments(tx, 'demo = 1', []), (moment) => requeued(moment, tx.nowMs));
+    for (const { id } of await listQualities(tx)) {
+      const output: Stored<SceneCard | PatternReport>[] = [
+        ...(await listChildren(tx, 'sceneCard', id)),
+        ...(await listChildren(tx, 'patternReport', id)),
+      ];
+      const untouched = output.filter(({ demo, createdAt, updatedAt }) => demo && createdAt === updatedAt);
+      await tx.nudge(untouched, { deletedAt: instantAt(tx.nowMs) });
+    }
+  }, 'machine');
+}

@@ -1,0 +1,7 @@
+export * from './errors';
+export * from './journal';
+export * from './localValues';
+export { allTags } from './momentIndex';
+export { getRecord, getRecords, listChildren, type Stored, type SyncState } from './records';
+export type { Reader, SqlDriver, SqlValue } from './sql';
+export type { NewRecord, Transaction } from './transaction';

@@ -1,0 +1,93 @@
+import type { Day, RecordType } from '@growth-journal/contract';
+import { dayOf } from '@growth-journal/growth';
+import { getLocal, setLocal } from './localValues';
+import { migrate } from './migrations';
+import { inTransaction, type Reader, type SqlDriver, type SqlValue } from './sql';
+import { Transaction } from './transaction';
+
+export interface Device {
+  /** Milliseconds since 1970, by the device's clock. */
+  now(): number;
+  /** Minutes east of UTC here, at that time. */
+  utcOffset(epochMs: number): number;
+  newId(): string;
+}
+
+export type Origin = 'person' | 'machine' | 'server';
+
+export interface JournalChange {
+  types: ReadonlySet<RecordType>;
+  origin: Origin;
+}
+
+const CLOCK_SKEW = 'clockSkew';
+
+/** One account's database on this device. Calls take turns on one connection, so none meets a lock or half a write. */
+export class Journal implements Reader {
+  private turn: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<(change: JournalChange) => void>();
+
+  private constructor(
+    private readonly driver: SqlDriver,
+    readonly device: Device,
+    private clockSkew: number,
+  ) {}
+
+  static async open(driver: SqlDriver, device: Device): Promise<Journal> {
+    // secure_delete overwrites purged text in the file; the cache holds ten years of the moment index.
+    await driver.exec('PRAGMA page_size = 8192; PRAGMA secure_delete = ON; PRAGMA cache_size = -16000');
+    await migrate(driver);
+    return new Journal(driver, device, (await getLocal<number>(driver, CLOCK_SKEW)) ?? 0);
+  }
+
+  today(): Day {
+    return this.localDayOf(this.device.now());
+  }
+
+  /** The day on this device's calendar, for records that do not say where they were written. */
+  localDayOf(instant: string | number): Day {
+    return dayOf(instant, this.device.utcOffset(new Date(instant).getTime()));
+  }
+
+  /** The time for stamps: the device's clock, corrected by what the server last said. */
+  stampNow(): number {
+    return this.device.now() + this.clockSkew;
+  }
+
+  async setClockSkew(tx: Transaction, skewMs: number): Promise<void> {
+    await setLocal(tx, CLOCK_SKEW, skewMs);
+    this.clockSkew = skewMs;
+  }
+
+  query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {
+    return this.inTurn(() => this.driver.query<Row>(sql, params));
+  }
+
+  /** All or nothing. Inside `work`, read through `tx`: the journal itself would wait for this very write. */
+  async write<Result>(work: (tx: Transaction) => Promise<Result>, origin: Origin = 'person'): Promise<Result> {
+    const { result, types } = await this.inTurn(() =>
+      inTransaction(this.driver, async () => {
+        const tx = new Transaction(this.driver, this.stampNow(), () => this.device.newId());
+        return { result: await work(tx), types: tx.changedTypes };
+      }),
+    );
+    if (types.size > 0) for (const listener of this.listeners) listener({ types, origin });
+    return result;
+  }
+
+  subscribe(listener: (change: JournalChange) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    this.listeners.clear();
+    return this.inTurn(() => this.driver.close());
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.turn.then(work);
+    this.turn = result.catch(() => undefined);
+    return result;
+  }
+}

@@ -1,0 +1,60 @@
+import { inTransaction, type SqlDriver } from './sql';
+
+/** Entry N takes the database from version N to N + 1. A released entry never changes. */
+const MIGRATIONS = [
+  `
+  -- Each write replaces the row, so revision grows with every change.
+  CREATE TABLE records (
+    revision INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    type TEXT NOT NULL,
+    parent_id TEXT,
+    created_at TEXT NOT NULL,
+    deleted_at TEXT,
+    sync_state TEXT NOT NULL,
+    rejection TEXT,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX records_by_parent ON records (type, parent_id, created_at, id) WHERE parent_id IS NOT NULL;
+  CREATE INDEX records_unsynced ON records (revision) WHERE sync_state <> 'synced';
+  CREATE INDEX records_deleted ON records (deleted_at) WHERE deleted_at IS NOT NULL;
+
+  -- Derived from the live moments in records, and stored in the order that lists show them.
+  CREATE TABLE moment_index (
+    day TEXT NOT NULL,
+    occurred_at TEXT NOT NULL,
+    id TEXT NOT NULL UNIQUE,
+    dimension_id TEXT NOT NULL,
+    week TEXT NOT NULL,
+    moment_type TEXT,
+    resistance INTEGER,
+    sentiment TEXT,
+    score REAL,
+    state TEXT NOT NULL,
+    kept INTEGER NOT NULL,
+    demo INTEGER NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    retry_at INTEGER NOT NULL DEFAULT 0,
+    tags TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    PRIMARY KEY (day, occurred_at, id)
+  ) WITHOUT ROWID;
+  CREATE INDEX moments_by_dimension ON moment_index (dimension_id, day, week, score, resistance, state, kept);
+  CREATE INDEX moments_unanalysed ON moment_index (state) WHERE state = 'pending' OR state = 'failed';
+  CREATE INDEX moments_demo ON moment_index (demo) WHERE demo = 1;
+
+  -- Never synced: drafts, the sync cursor, the anonymiser's memory.
+  CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+  `,
+];
+
+export async function migrate(driver: SqlDriver): Promise<void> {
+  const [row] = await driver.query<{ user_version: number }>('PRAGMA user_version');
+  const version = row!.user_version;
+  if (version > MIGRATIONS.length) {
+    throw new Error('This journal was saved by a newer version of the app. Update the app to open it.');
+  }
+  for (const [from, script] of MIGRATIONS.entries()) {
+    if (from >= version) await inTransaction(driver, () => driver.exec(`${script}; PRAGMA user_version = ${from + 1}`));
+  }
+}

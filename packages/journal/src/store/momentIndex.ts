@@ -1,0 +1,49 @@
+import { foldText, isPurged, type Moment, type SyncRecord } from '@growth-journal/contract';
+import { dayOfMoment, weekOf } from '@growth-journal/growth';
+import { IN_LIST, replaceRows, type Reader, type SqlValue } from './sql';
+
+const COLUMNS = `moment_index (day, occurred_at, id, dimension_id, week, moment_type, resistance, sentiment, score,
+  state, kept, demo, tags, search_text)`;
+
+/** The person's tags, then those that analysis added. */
+export function allTags(moment: Pick<Moment, 'tags' | 'aiTags'>): string[] {
+  return [...new Set([...moment.tags, ...moment.aiTags])];
+}
+
+function rowOf(moment: Moment): SqlValue[] {
+  const day = dayOfMoment(moment);
+  const tags = allTags(moment);
+  return [
+    day,
+    moment.occurredAt,
+    moment.id,
+    moment.dimensionId,
+    weekOf(day),
+    moment.momentType,
+    moment.resistance,
+    moment.sentiment,
+    moment.sentimentScore,
+    moment.analysisState,
+    Number(moment.keptFromEndo),
+    Number(moment.demo),
+    JSON.stringify(tags),
+    foldText(`${moment.text} ${tags.join(' ')}`),
+  ];
+}
+
+export async function indexMoments(db: Reader, records: readonly SyncRecord[]): Promise<void> {
+  const rows: SqlValue[][] = [];
+  const goneIds: string[] = [];
+  for (const record of records) {
+    if (record.type !== 'moment') continue;
+    if (isPurged(record) || record.deletedAt) goneIds.push(record.id);
+    else rows.push(rowOf(record));
+  }
+  await replaceRows(db, COLUMNS, rows);
+  if (goneIds.length > 0) await db.query(`DELETE FROM moment_index WHERE id ${IN_LIST}`, [JSON.stringify(goneIds)]);
+}
+
+/** Matches the live Dimensions of the Quality whose id is the parameter. */
+export const IN_QUALITY = `IN (SELECT id FROM records WHERE type = 'dimension' AND parent_id = ? AND deleted_at IS NULL)`;
+
+export const NEWEST_FIRST = 'ORDER BY day DESC, occurred_at DESC, moment_index.id DESC';

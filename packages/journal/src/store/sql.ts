@@ -1,0 +1,45 @@
+export type SqlValue = string | number | null;
+
+/** Anything that answers queries: the journal, or a transaction in progress. */
+export interface Reader {
+  query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+/** One SQLite connection. */
+export interface SqlDriver extends Reader {
+  exec(script: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function inTransaction<Result>(driver: SqlDriver, work: () => Promise<Result>): Promise<Result> {
+  await driver.exec('BEGIN');
+  try {
+    const result = await work();
+    await driver.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // A full disk rolls back by itself; the error worth reporting is the first one.
+    await driver.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+const ROWS_PER_STATEMENT = 500;
+
+/** Many rows a statement: one by one is some twenty times slower in the browser. */
+export async function replaceRows(db: Reader, target: string, rows: SqlValue[][]): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const slots = `(${chunk[0]!.map(() => '?').join()})`;
+    await db.query(`INSERT OR REPLACE INTO ${target} VALUES ${chunk.map(() => slots).join()}`, chunk.flat());
+  }
+}
+
+/** Matches any of a list that is passed as one JSON parameter. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+/** Runs a query that yields one JSON value: much faster than many rows across the browser's worker boundary. */
+export async function queryJson<Value>(db: Reader, sql: string, params: SqlValue[]): Promise<Value> {
+  const [row] = await db.query<Record<string, string>>(sql, params);
+  return JSON.parse(Object.values(row!)[0]!) as Value;
+}

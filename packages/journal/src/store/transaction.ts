@@ -1,0 +1,101 @@
+import {
+  instantAt,
+  stampAfter,
+  wholeRecordSchema,
+  type Envelope,
+  type RecordInputOf,
+  type RecordOf,
+  type RecordType,
+  type WholeRecord,
+} from '@growth-journal/contract';
+import { RuleError } from './errors';
+import { getRecord, putRecords, type Stored, type Version } from './records';
+import type { Reader, SqlValue } from './sql';
+
+export type NewRecord<Type extends RecordType> = Omit<RecordInputOf<Type>, keyof Envelope | 'type'> &
+  Partial<Pick<Envelope, 'id' | 'createdAt'>>;
+
+type Patch<Record> = Partial<Record> | ((record: Record) => Partial<Record>);
+
+function checked<Record extends WholeRecord>(candidate: unknown): Record {
+  const parsed = wholeRecordSchema.safeParse(candidate);
+  if (parsed.success) return parsed.data as Record;
+  const { message, path } = parsed.error.issues[0]!;
+  throw new RuleError(message, String(path[0]));
+}
+
+/** The writes of one transaction. Every record is checked against the contract before it is stored. */
+export class Transaction implements Reader {
+  readonly changedTypes = new Set<RecordType>();
+
+  constructor(
+    private readonly db: Reader,
+    readonly nowMs: number,
+    private readonly newId: () => string,
+  ) {}
+
+  query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {
+    return this.db.query<Row>(sql, params);
+  }
+
+  /** Stores versions exactly as given. */
+  async put(versions: readonly Version[]): Promise<void> {
+    await putRecords(this.db, versions);
+    for (const { record } of versions) this.changedTypes.add(record.type);
+  }
+
+  async require<Type extends RecordType>(type: Type, id: string): Promise<Stored<RecordOf<Type>>> {
+    const record = await getRecord(this.db, type, id);
+    if (!record) throw new RuleError('That has been deleted, perhaps on another device.');
+    return record;
+  }
+
+  async createAll<Type extends RecordType>(type: Type, fields: readonly NewRecord<Type>[]): Promise<RecordOf<Type>[]> {
+    const now = instantAt(this.nowMs);
+    const records = fields.map((own) =>
+      checked<RecordOf<Type>>({ createdAt: now, ...own, id: own.id ?? this.newId(), type, updatedAt: now }),
+    );
+    await this.put(records.map((record) => ({ record, syncState: 'local' })));
+    return records;
+  }
+
+  async create<Type extends RecordType>(type: Type, fields: NewRecord<Type>): Promise<RecordOf<Type>> {
+    return (await this.createAll(type, [fields]))[0]!;
+  }
+
+  /** A person's change: it outranks the version that it edits, and anything else done before now. */
+  edit<Record extends WholeRecord>(records: readonly Stored<Record>[], patch: Patch<Record>): Promise<void> {
+    return this.change(records, patch, (record) => stampAfter(record.updatedAt, this.nowMs));
+  }
+
+  /** A machine's change: it outranks only the version that it saw, so a person's edit elsewhere still wins. */
+  nudge<Record extends WholeRecord>(records: readonly Stored<Record>[], patch: Patch<Record>): Promise<void> {
+    return this.change(records, patch, (record) => stampAfter(record.updatedAt));
+  }
+
+  /** A change to a part with a stamp of its own (analysis, evidence). `updatedAt` stays. */
+  annotate<Record extends WholeRecord>(records: readonly Stored<Record>[], patch: Patch<Record>): Promise<void> {
+    return this.change(records, patch, (record) => record.updatedAt);
+  }
+
+  remove(records: readonly Stored<WholeRecord>[]): Promise<void> {
+    return this.edit(records, { deletedAt: instantAt(this.nowMs) });
+  }
+
+  private change<Record extends WholeRecord>(
+    records: readonly Stored<Record>[],
+    patch: Patch<Record>,
+    stamp: (record: Record) => string,
+  ): Promise<void> {
+    return this.put(
+      records.map((record) => ({
+        record: checked({
+          ...record,
+          ...(typeof patch === 'function' ? patch(record) : patch),
+          updatedAt: stamp(record),
+        }),
+        syncState: record.syncState === 'local' ? 'local' : 'dirty',
+      })),
+    );
+  }
+}
