@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { createAnonymiser, loadLexicon, wordsOf } from '@growth-journal/anonymiser';
+import { z } from 'zod';
+
+const lineSchema = z.object({
+  text: z.string(),
+  secrets: z.array(z.object({ value: z.string(), kind: z.string(), start: z.int() })),
+});
+type Secret = z.infer<typeof lineSchema>['secrets'][number];
+
+/** Any digit of a phone number is a leak, and any two adjacent letters of anything else. */
+function leaks({ value, kind, start }: Secret, visible: string): boolean {
+  return (kind === 'phone' ? /\p{Nd}/u : /\p{L}\p{M}*\p{L}/u).test(visible.slice(start, start + value.length));
+}
+
+function percent(part: number, whole: number): string {
+  return `${((100 * part) / Math.max(whole, 1)).toFixed(1)}%`;
+}
+
+/** Scores each line alone, with no profile and nothing learned: the hardest case for the anonymiser. */
+export async function anonymiserSuite(
+  file: string,
+): Promise<{ rows: Record<string, string | number>[]; raw: unknown }> {
+  const lexicon = await loadLexicon();
+  const lines = (await readFile(file, 'utf8')).split('\n').filter((line) => line.trim());
+  const secretsSeen: { kind: string; failed: boolean }[] = [];
+  const otherWords: { failed: boolean }[] = [];
+
+  const raw = lines.map((line) => {
+    const { text, secrets } = lineSchema.parse(JSON.parse(line));
+    const anonymiser = createAnonymiser({ lexicon, profile: { displayName: '', email: '' }, rules: [] });
+    const { spans } = anonymiser.begin(randomUUID).hide(text);
+    const visible = spans.reduce(
+      (rest, { start, end }) => rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end),
+      text,
+    );
+    for (const secret of secrets) {
+      if (!text.startsWith(secret.value, secret.start))
+        throw new Error(`"${secret.value}" is not at ${secret.start} in: ${text}`);
+      secretsSeen.push({ kind: secret.kind, failed: leaks(secret, visible) });
+    }
+    for (const { start, end } of wordsOf(text)) {
+      if (secrets.some((secret) => start < secret.start + secret.value.length && end > secret.start)) continue;
+      otherWords.push({ failed: visible.slice(start, end) !== text.slice(start, end) });
+    }
+    return spans.map(({ start, end }) => [start, end]);
+  });
+
+  const row = (measure: string, cases: readonly { failed: boolean }[]): Record<string, string | number> => {
+    const count = cases.filter(({ failed }) => failed).length;
+    return { measure, count, of: cases.length, share: percent(count, cases.length) };
+  };
+  const kinds = [...new Set(secretsSeen.map(({ kind }) => kind))].sort();
+  const byKind = kinds.map((kind) =>
+    row(
+      `leaks: ${kind}`,
+      secretsSeen.filter((seen) => seen.kind === kind),
+    ),
+  );
+  return { rows: [...byKind, row('leaks: all', secretsSeen), row('over-masking', otherWords)], raw };
+}

@@ -1,0 +1,53 @@
+import { createDetector } from './detector';
+import { createExchange, type Exchange } from './exchange';
+import type { Lexicon } from './lexicon/lexicon';
+import { classInEnglish, type WordClass } from './lexicon/wordClass';
+import { createNumbering, type Numbered } from './numbering';
+import { PARTICLES } from './people/cues';
+import { isDictionaryWord } from './people/evidence';
+import { keysOf, type Rule } from './rules';
+
+/** The learned names, folded, with their placeholders. It is JSON-safe and must stay on the device. */
+export interface AnonymiserMemory {
+  names: (Numbered & { key: string })[];
+}
+
+export interface AnonymiserOptions {
+  lexicon: Lexicon;
+  profile: { displayName: string; email: string };
+  rules: readonly Rule[];
+  memory?: AnonymiserMemory;
+}
+
+export interface Anonymiser {
+  /** Remembers the people whom this text surely names, so that they are hidden in other texts too. */
+  learn(text: string): void;
+  memory(): AnonymiserMemory;
+  begin(randomId: () => string): Exchange;
+}
+
+function profileNames({ lexicon, profile }: AnonymiserOptions): Set<string> {
+  const isNameLike = (wordClass: WordClass): boolean => !isDictionaryWord(wordClass) || wordClass === 'oftenName';
+  const mailbox = keysOf(profile.email.replace(/[@+].*/, '').replace(/\d/g, ' '));
+  return new Set([
+    ...keysOf(profile.displayName).filter((key) => !/^[a-z]$/.test(key) && !PARTICLES.has(key)),
+    ...mailbox.filter((key) => key.length > 2 && isNameLike(classInEnglish(lexicon, key))),
+  ]);
+}
+
+export function createAnonymiser(options: AnonymiserOptions): Anonymiser {
+  const detector = createDetector(options.lexicon, options.rules);
+  const learned = new Map(options.memory?.names.map((name) => [name.key, name]));
+  const numberName = createNumbering([...learned.values()]);
+  const own = profileNames(options);
+  const isKnown = (key: string): boolean => learned.has(key) || own.has(key);
+
+  return {
+    learn(text) {
+      for (const { key, kind } of detector.surePeople(text, isKnown))
+        learned.set(key, { key, ...numberName(key, kind) });
+    },
+    memory: () => ({ names: [...learned.values()] }),
+    begin: (randomId) => createExchange({ detector, isKnown, numberName }, randomId),
+  };
+}

@@ -1,0 +1,64 @@
+import type { HiddenText } from '@growth-journal/contract';
+import { createAliases, type Aliases } from './aliases';
+import type { Detector } from './detector';
+import type { HiddenSpan, Hiding } from './hiding';
+import { createNumbering, type Numbering } from './numbering';
+import { capitalised, placeholderFor, restorePlaceholders } from './placeholders';
+import { isName } from './secret';
+
+/** One conversation with the AI. */
+export interface Exchange extends Aliases {
+  hide(text: string): Hiding;
+  /** Puts back what this exchange hid. Any other placeholder becomes neutral words. */
+  restore(text: string): string;
+}
+
+interface Journal {
+  detector: Detector;
+  isKnown: (key: string) => boolean;
+  numberName: Numbering;
+}
+
+/** "priya" comes back as "Priya": it reads as a name, and is found again when the reply is sent back out. */
+function asName(spelling: string): string {
+  const name = capitalised(spelling);
+  return name.toLowerCase() === spelling ? name : spelling;
+}
+
+export function createExchange({ detector, isKnown, numberName }: Journal, randomId: () => string): Exchange {
+  const originals = new Map<string, string>();
+  const met = new Set<string>();
+  const numberOther = createNumbering();
+
+  return {
+    ...createAliases(randomId),
+
+    hide(text) {
+      const { secrets, sureKeys } = detector.detect(text, (key) => met.has(key) || isKnown(key));
+      for (const key of sureKeys) met.add(key);
+      const spans: HiddenSpan[] = [];
+      let [hidden, copied] = ['', 0];
+      for (const { start, end, key, kind: found } of secrets) {
+        const { kind, number } = isName(found) ? numberName(key, found) : numberOther(`${found} ${key}`, found);
+        const placeholder = placeholderFor(kind, number);
+        const [spelling, earlier] = [text.slice(start, end), originals.get(placeholder)];
+        // A shouted spelling gives way to a calm one.
+        if (earlier === undefined || earlier === earlier.toUpperCase())
+          originals.set(placeholder, isName(kind) ? asName(spelling) : spelling);
+        hidden += text.slice(copied, start) + placeholder;
+        copied = end;
+        spans.push({
+          start,
+          end,
+          hiddenStart: hidden.length - placeholder.length,
+          hiddenEnd: hidden.length,
+          placeholder,
+          kind,
+        });
+      }
+      return { text: (hidden + text.slice(copied)) as HiddenText, spans };
+    },
+
+    restore: (text) => restorePlaceholders(text, originals),
+  };
+}

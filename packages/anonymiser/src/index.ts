@@ -1,0 +1,5 @@
+export { createAnonymiser, type Anonymiser, type AnonymiserMemory } from './anonymiser';
+export type { Exchange } from './exchange';
+export { originalRange, type HiddenSpan, type Hiding } from './hiding';
+export { loadLexicon, type Lexicon } from './lexicon/lexicon';
+export { wordsOf } from './text/words';

@@ -1,0 +1,67 @@
+// Words that say whether their neighbour is a person. Every word is folded.
+import { wordSet } from '../lexicon/packing';
+
+const BEFORE = {
+  title: wordSet('mr mrs ms mx dr prof rev fr sgt sr sra srta herr frau mme senor senora dona'),
+  relation: wordSet(`
+    mum mom mummy mommy mother mama dad daddy father papa sister sis brother son daughter wife husband hubby partner
+    spouse fiance fiancee girlfriend boyfriend gf bf ex aunt auntie aunty uncle cousin niece nephew grandma grandpa
+    granny gran nan nana grandad granddad grandmother grandfather grandson granddaughter stepmum stepmom stepdad stepson
+    stepdaughter godson goddaughter twin eldest youngest toddler kid baby friend bestie bff mate pal neighbour neighbor
+    roommate flatmate housemate colleague coworker teammate classmate boss manager supervisor intern assistant client
+    student mentor sponsor therapist counsellor counselor doctor nurse midwife dentist teacher tutor trainer instructor
+    coach professor landlord landlady pastor rabbi imam sheikh sensei miss sir madam officer president senator named
+    hermano hermana amigo amiga jefe jefa hijo hija tio tia primo prima novio novia esposo esposa marido vecino vecina
+    abuelo abuela companero companera bruder schwester freund freundin chef chefin sohn tochter onkel tante oma opa
+    kollege kollegin nachbar nachbarin`),
+  socialVerb: wordSet(`
+    told tell telling tells asked ask asking texted text texting called calling call rang phoned emailed messaged
+    met meet meeting saw thanked thank hugged kissed invited visited helped reminded promised confronted interrupted
+    forgave married dating ghosted facetimed congratulated complimented answered dear hi hey hello`),
+  companion: wordSet('with con mit avec'),
+  loose: wordSet(
+    'to for from at about and but when if because than like of see seeing missing missed let gave sent showed',
+  ),
+  determiner: wordSet(`
+    a an the my your his our their its some any no every each another much more less such own
+    el la los las un una mi mis tu su der die das den dem des ein eine einen einem einer mein meine meinen meinem meiner
+    keine kein viel im am zum zur vom beim ins`),
+  subject: wordSet("i we you they he she it who can could would should must don't didn't can't won't not never"),
+  timeOrPlace: wordSet('in since until till during last next this early late mid near'),
+};
+
+const AFTER = {
+  personalVerb: wordSet(`
+    said says told tells asked asks texted texts called calls rang phoned emailed messaged replied wrote thinks thought
+    wants wanted knows knew likes liked loves loved hates laughed smiled cried shouted yelled snapped sighed joked
+    agreed disagreed suggested reckons noticed mentioned offered invited promised apologised apologized interrupted
+    forgot forgets brought bought drove cooked visited cancelled canceled hugged thanked complained admitted insisted
+    teased listened borrowed lent refused dijo dice llamo pregunto sagte sagt meinte meint fragte`),
+  pastVerb: wordSet(`
+    is was has had does did isn't wasn't hasn't hadn't doesn't didn't won't wouldn't can't couldn't came comes went goes
+    got gets gave gives took takes made makes left sent saw sat stood kept keeps found threw broke ran spoke paid ate
+    woke slept caught taught held lost won drank fell began put let needs seems always never just still finally`),
+  origin: wordSet('from who'),
+  link: wordSet('and or at about for to on in with after over again today yesterday that'),
+  object: wordSet('the a an my your our it i you we they this myself'),
+};
+
+export type CueBefore = keyof typeof BEFORE;
+export type CueAfter = keyof typeof AFTER;
+
+function indexed<Cue extends string>(lists: Record<Cue, ReadonlySet<string>>): ReadonlyMap<string, Cue> {
+  return new Map((Object.keys(lists) as Cue[]).flatMap((cue) => [...lists[cue]].map((word) => [word, cue] as const)));
+}
+
+const [before, after] = [indexed(BEFORE), indexed(AFTER)];
+
+export function cueBefore(key: string): CueBefore | undefined {
+  return before.get(key);
+}
+
+export function cueAfter(key: string): CueAfter | undefined {
+  return after.get(key) ?? (/..[^e]ed$/.test(key) ? 'pastVerb' : undefined);
+}
+
+/** The small words inside "van der Merwe" and "bin Salman". */
+export const PARTICLES = wordSet('van von der den de del della di da dos du la le bin bint ibn al el ter');
