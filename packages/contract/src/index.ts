@@ -3,6 +3,8 @@ export * from './auth';
 export * from './errors';
 export * from './hidden';
 export * from './limits';
+export * from './merge';
 export * from './records';
+export * from './sync';
 export * from './text';
 export * from './time';

@@ -1,0 +1,62 @@
+import { DAY_MS, RENEWED_TOKEN_HEADER } from '@growth-journal/contract';
+import { eq } from 'drizzle-orm';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
+import { sessions } from '../db/schema';
+import { wasDeleted } from '../db/users';
+import { accountDeleted, ApiError } from '../http/ApiError';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    userId: string;
+    sessionId: string;
+  }
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  /** Epoch milliseconds. Not `exp`: an expired token must still be read, to learn that its account was deleted. */
+  until: number;
+}
+
+const SESSION_LIFE_MS = 60 * DAY_MS;
+const RENEW_AFTER_MS = DAY_MS;
+
+export async function startSession(app: FastifyInstance, { db, now }: ServerContext, userId: string): Promise<string> {
+  const until = now() + SESSION_LIFE_MS;
+  const [session] = await db.insert(sessions).values({ userId, expiresAt: until }).returning();
+  return app.jwt.sign({ sub: userId, sid: session!.id, until } satisfies Claims);
+}
+
+export async function endSession({ db }: ServerContext, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Every route of `app` then needs a live session, and has `request.userId`. */
+export function requireSession(app: FastifyInstance, { db, now }: ServerContext): void {
+  app.decorateRequest('userId', '').decorateRequest('sessionId', '');
+  app.addHook('onRequest', async (request, reply) => {
+    const { sub, sid, until } = await claimsOf(request);
+    const session = eq(sessions.id, sid);
+    if (until <= now() || (await db.$count(sessions, session)) === 0) {
+      throw (await wasDeleted(db, sub)) ? accountDeleted() : signedOut();
+    }
+    request.userId = sub;
+    request.sessionId = sid;
+
+    const renewedUntil = now() + SESSION_LIFE_MS;
+    if (renewedUntil - until >= RENEW_AFTER_MS) {
+      await db.update(sessions).set({ expiresAt: renewedUntil }).where(session);
+      reply.header(RENEWED_TOKEN_HEADER, app.jwt.sign({ sub, sid, until: renewedUntil } satisfies Claims));
+    }
+  });
+}
+
+function claimsOf(request: FastifyRequest): Promise<Claims> {
+  return request.jwtVerify<Claims>().catch(() => Promise.reject(signedOut()));
+}
+
+function signedOut(): ApiError {
+  return new ApiError('unauthorised', 'Your session has ended. Please sign in again.');
+}

@@ -1,0 +1,40 @@
+import type { AddressInfo } from 'node:net';
+import { buildApp } from './app';
+import { openDatabase } from './db/database';
+import { scheduleSweeps } from './jobs/sweep';
+import type { Settings } from './settings';
+import { StartError } from './StartError';
+
+export interface RunningServer {
+  url: string;
+  /** Lets requests under way finish, then closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  settings: Settings,
+  { now = Date.now }: { now?: () => number } = {},
+): Promise<RunningServer> {
+  const cleanups: (() => Promise<unknown>)[] = [];
+  const close = async (): Promise<void> => {
+    for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  };
+
+  try {
+    const { db, close: closeDatabase } = await openDatabase(settings);
+    cleanups.push(closeDatabase);
+    const context = { db, settings, now };
+    const app = await buildApp(context);
+    cleanups.push(await scheduleSweeps(context, app.log), () => app.close());
+
+    const { HOST: host, PORT: port } = settings;
+    await app.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
+      throw new StartError(`Cannot listen on ${host}:${port} (${code}). Choose another PORT or HOST.`);
+    });
+    const bound = app.server.address() as AddressInfo;
+    return { url: `http://${host.includes(':') ? `[${host}]` : host}:${bound.port}`, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

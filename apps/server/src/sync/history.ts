@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { receipts, users } from '../db/schema';
+import { accountDeleted } from '../http/ApiError';
+
+/** A user's latest write. */
+export interface Head {
+  lastStoredAt: number;
+  lastReceipt: string | null;
+}
+
+/** With `lock`, the user's other pushes wait for this transaction, so stamps are issued in commit order. */
+export async function readHead(db: Database, userId: string, { lock }: { lock: boolean }): Promise<Head> {
+  const query = db
+    .select({ lastStoredAt: users.lastStoredAt, lastReceipt: users.lastReceipt })
+    .from(users)
+    .where(eq(users.id, userId));
+  const [head] = await (lock ? query.for('no key update') : query);
+  if (!head) throw accountDeleted();
+  return head;
+}
+
+export async function advanceHead(tx: Database, userId: string, lastStoredAt: number): Promise<Head> {
+  const head = { lastStoredAt, lastReceipt: randomBytes(12).toString('base64url') };
+  await tx.insert(receipts).values({ userId, id: head.lastReceipt, issuedAt: lastStoredAt });
+  await tx.update(users).set(head).where(eq(users.id, userId));
+  return head;
+}
+
+/** Times cannot tell: once another device has pushed, a restored server is ahead of the device again. */
+export async function wasRestored(db: Database, userId: string, head: Head, receipt?: string): Promise<boolean> {
+  if (receipt === undefined || receipt === head.lastReceipt) return false;
+  return (await db.$count(receipts, and(eq(receipts.userId, userId), eq(receipts.id, receipt)))) === 0;
+}

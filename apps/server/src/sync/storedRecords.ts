@@ -1,0 +1,56 @@
+import { isPurged, purgedForm, purgeTime, type SyncRecord } from '@growth-journal/contract';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { records } from '../db/schema';
+import type { Corrections } from './futureStamps';
+
+export interface StoredRecord {
+  record: SyncRecord;
+  corrections: Corrections | null;
+}
+
+export async function readRecords(db: Database, userId: string, ids: string[]): Promise<Map<string, StoredRecord>> {
+  const rows = await db
+    .select({ id: records.id, body: records.body, corrections: records.corrections })
+    .from(records)
+    .where(and(eq(records.userId, userId), sql`${records.id} = any(${textArray(ids)})`));
+  return new Map(
+    rows.map(({ id, body, corrections }) => [
+      id,
+      { record: JSON.parse(body), corrections: JSON.parse(corrections ?? 'null') },
+    ]),
+  );
+}
+
+/** Stores `changed` in one statement, stamped `after + 1`, `after + 2` and so on. No id may repeat. */
+export async function writeRecords(
+  db: Database,
+  userId: string,
+  changed: StoredRecord[],
+  after: number,
+): Promise<void> {
+  const column = (read: (stored: StoredRecord) => string | null): SQL => textArray(changed.map(read));
+  const ifDeleted = (read: (record: SyncRecord, deletedAt: string) => unknown): SQL =>
+    column(({ record }) =>
+      record.deletedAt && !isPurged(record) ? JSON.stringify(read(record, record.deletedAt)) : null,
+    );
+
+  await db.execute(sql`
+    insert into ${records} (user_id, id, stored_at, body, corrections, purge_at, purged_body)
+    select ${userId}::uuid, id, ${after}::bigint + place, body, corrections, purge_at::bigint, purged_body
+    from unnest(
+      ${column(({ record }) => record.id)},
+      ${column(({ record }) => JSON.stringify(record))},
+      ${column(({ corrections }) => corrections && JSON.stringify(corrections))},
+      ${ifDeleted((_record, deletedAt) => purgeTime(deletedAt))},
+      ${ifDeleted(purgedForm)}
+    ) with ordinality as sent (id, body, corrections, purge_at, purged_body, place)
+    on conflict (id, user_id) do update set
+      stored_at = excluded.stored_at, body = excluded.body, corrections = excluded.corrections,
+      purge_at = excluded.purge_at, purged_body = excluded.purged_body`);
+}
+
+/** One parameter for a whole column, with nothing to escape: neither an id nor JSON holds a raw line break. */
+function textArray(values: (string | null)[]): SQL {
+  return sql`string_to_array(${values.join('\n')}::text, chr(10), '')`;
+}

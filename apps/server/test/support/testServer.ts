@@ -1,0 +1,42 @@
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { buildApp } from '../../src/app';
+import { openDatabase, type Database } from '../../src/db/database';
+import { readSettings } from '../../src/settings';
+import { MONDAY } from './client';
+import { createDatabase } from './databases';
+
+/** The real app on a database of its own, for the tests of one `describe`. Each test starts on Monday. */
+export function useServer(engine = 'PGlite', env: () => Record<string, string> = () => ({})) {
+  const server = {
+    url: '',
+    db: undefined as unknown as Database,
+    env: {} as Record<string, string>,
+    time: MONDAY,
+    restart,
+  };
+  let stopApp = async () => {};
+  let stopDatabase = async () => {};
+
+  /** A new app on the same database and port. */
+  async function restart(changes: Record<string, string> = {}) {
+    await stopApp();
+    const settings = readSettings({ ...server.env, ...changes });
+    const app = await buildApp({ db: server.db, settings, now: () => server.time });
+    // Otherwise fetch may reuse a connection to the app that was just closed.
+    app.addHook('onSend', async (_request, reply) => void reply.header('connection', 'close'));
+    server.url = await app.listen({ host: '127.0.0.1', port: server.url ? Number(new URL(server.url).port) : 0 });
+    stopApp = () => app.close();
+  }
+
+  beforeAll(async () => {
+    const database = await createDatabase(engine);
+    server.env = { ...database.env, ...env() };
+    const { db, close } = await openDatabase(readSettings(server.env));
+    server.db = db;
+    stopDatabase = () => close().then(database.drop);
+    await restart();
+  });
+  beforeEach(() => void (server.time = MONDAY));
+  afterAll(() => stopApp().then(stopDatabase));
+  return server;
+}

@@ -1,0 +1,87 @@
+import {
+  DEMO_HEADER,
+  pullReplySchema,
+  pushReplySchema,
+  serverInfoSchema,
+  sessionSchema,
+  type AiRoute,
+  type Hidden,
+  type Position,
+  type PullReply,
+  type PushReply,
+  type PushRequest,
+  type ServerInfo,
+  type Session,
+  type SignInRequest,
+} from '@growth-journal/contract';
+import { z } from 'zod';
+import { send, type Call, type RemoteOptions } from './transport';
+
+export interface CallOptions {
+  signal?: AbortSignal;
+}
+
+/** The backend. Every failure is a `RemoteError`. */
+export interface Remote {
+  serverInfo(): Promise<ServerInfo>;
+  signIn(request: SignInRequest): Promise<Session>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  push(request: PushRequest, options?: CallOptions): Promise<PushReply>;
+  pull(position: Position, options?: CallOptions): Promise<PullReply>;
+  ask<Route extends AiRoute>(
+    route: Route,
+    request: Hidden<z.input<Route['request']>>,
+    options?: CallOptions,
+  ): Promise<{ reply: z.output<Route['reply']>; demo: boolean }>;
+}
+
+const SYNC_TIMEOUT_MS = 120_000;
+const AI_TIMEOUT_MS = 200_000;
+
+/** Empty or JSON. A Wi-Fi login page that answers 200 must not pass for "account deleted". */
+const doneSchema = z.json();
+
+export function createRemote(options: RemoteOptions): Remote {
+  const call = async <Reply extends z.ZodType>(details: Call<Reply>): Promise<z.output<Reply>> =>
+    (await send(options, details)).reply;
+
+  return {
+    serverInfo: () => call({ method: 'GET', path: '/config', reply: serverInfoSchema, anonymous: true }),
+    signIn: (body) => call({ method: 'POST', path: '/auth/google', body, reply: sessionSchema, anonymous: true }),
+    async signOut() {
+      await call({ method: 'DELETE', path: '/auth/session', reply: doneSchema });
+    },
+    async deleteAccount() {
+      await call({ method: 'DELETE', path: '/account', reply: doneSchema });
+    },
+    push: (body, { signal } = {}) =>
+      call({ method: 'POST', path: '/sync/push', body, reply: pushReplySchema, timeoutMs: SYNC_TIMEOUT_MS, signal }),
+    pull: (position, { signal } = {}) =>
+      call({
+        method: 'GET',
+        path: `/sync/pull${queryOf(position)}`,
+        reply: pullReplySchema,
+        timeoutMs: SYNC_TIMEOUT_MS,
+        signal,
+      }),
+    async ask(route, body, { signal } = {}) {
+      const { reply, headers } = await send<(typeof route)['reply']>(options, {
+        method: 'POST',
+        path: route.path,
+        body,
+        reply: route.reply,
+        timeoutMs: AI_TIMEOUT_MS,
+        signal,
+      });
+      return { reply, demo: headers.has(DEMO_HEADER) };
+    },
+  };
+}
+
+function queryOf(position: Position): string {
+  const pairs = Object.entries(position).flatMap(([name, value]) =>
+    value ? `${name}=${encodeURIComponent(value)}` : [],
+  );
+  return pairs.length > 0 ? `?${pairs.join('&')}` : '';
+}
