@@ -17,6 +17,9 @@ export type NewRecord<Type extends RecordType> = Omit<RecordInputOf<Type>, keyof
 
 type Patch<Record> = Partial<Record> | ((record: Record) => Partial<Record>);
 
+/** A nudge adds 1 ms. An edit adds more even on a slow clock, so that it outranks nudges of the same version. */
+const ROOM_FOR_NUDGES_MS = 20;
+
 function checked<Record extends WholeRecord>(candidate: unknown): Record {
   const parsed = wholeRecordSchema.safeParse(candidate);
   if (parsed.success) return parsed.data as Record;
@@ -65,7 +68,9 @@ export class Transaction implements Reader {
 
   /** A person's change: it outranks the version that it edits, and anything else done before now. */
   edit<Record extends WholeRecord>(records: readonly Stored<Record>[], patch: Patch<Record>): Promise<void> {
-    return this.change(records, patch, (record) => stampAfter(record.updatedAt, this.nowMs));
+    return this.change(records, patch, ({ updatedAt }) =>
+      instantAt(Math.max(this.nowMs, Date.parse(updatedAt) + ROOM_FOR_NUDGES_MS)),
+    );
   }
 
   /** A machine's change: it outranks only the version that it saw, so a person's edit elsewhere still wins. */
