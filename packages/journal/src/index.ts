@@ -3,6 +3,7 @@ export * from './export';
 export * from './moments';
 export * from './qualities';
 export * from './removal';
+export * from './replica';
 export * from './sample/loadStory';
 export * from './scenes';
 export * from './store';

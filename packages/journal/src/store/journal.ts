@@ -30,7 +30,7 @@ export class Journal implements Reader {
   private constructor(
     private readonly driver: SqlDriver,
     readonly device: Device,
-    private clockSkew: number,
+    public clockSkew: number,
   ) {}
 
   static async open(driver: SqlDriver, device: Device): Promise<Journal> {

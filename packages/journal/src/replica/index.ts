@@ -1,0 +1,6 @@
+export { takePage } from './incoming';
+export { nextBatch, outbox, settlePush } from './outgoing';
+export { purgeDeleted } from './purge';
+export { repairLinks } from './repair';
+export { positionAfter, syncPosition, type Exchange } from './state';
+export { syncSummary, type SyncSummary } from './summary';

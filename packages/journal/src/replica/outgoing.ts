@@ -1,0 +1,60 @@
+import type { PushReply, SyncRecord } from '@growth-journal/contract';
+import type { Journal, Reader } from '../store';
+import { IN_LIST, queryJson } from '../store/sql';
+import { takeRecords } from './incoming';
+import { recordExchange, type Exchange } from './state';
+
+export interface Batch {
+  records: SyncRecord[];
+  /** A record with a later revision has changed since this batch was read. */
+  lastRevision: number;
+}
+
+export const UNSYNCED = `sync_state <> 'synced'`;
+
+const BATCH_RECORDS = 500;
+/** With the record that crosses it, a request still fits the 1 MB that many proxies allow. */
+const BATCH_BYTES = 700_000;
+
+/** What waits to be pushed. `count` includes the `rejected`, which every sync offers again. */
+export async function outbox(db: Reader): Promise<{ count: number; rejected: number; lastRevision: number }> {
+  return queryJson(
+    db,
+    `SELECT json_object('count', count(*), 'rejected', count(rejection), 'lastRevision', coalesce(max(revision), 0))
+     FROM records WHERE ${UNSYNCED}`,
+    [],
+  );
+}
+
+/** The next unsynced records in the order they were written, so that a parent's delete follows its children's. */
+export async function nextBatch(db: Reader, afterRevision: number, upToRevision: number): Promise<Batch | null> {
+  const [row] = await db.query<{ bodies: string | null; lastRevision: number }>(
+    `WITH next AS (
+       SELECT revision, octet_length(body) AS size FROM records
+       WHERE ${UNSYNCED} AND revision > ? AND revision <= ? ORDER BY revision LIMIT ?
+     ), sized AS (SELECT revision, sum(size) OVER (ORDER BY revision) - size AS before FROM next)
+     SELECT group_concat(body) AS bodies, max(revision) AS lastRevision
+     FROM sized CROSS JOIN records USING (revision) WHERE before < ?`,
+    [afterRevision, upToRevision, BATCH_RECORDS, BATCH_BYTES],
+  );
+  return row?.bodies ? { records: JSON.parse(`[${row.bodies}]`), lastRevision: row.lastRevision } : null;
+}
+
+export function settlePush(journal: Journal, batch: Batch, exchange: Exchange<PushReply>): Promise<void> {
+  const { accepted, rejected, newer } = exchange.reply;
+  return recordExchange(journal, exchange, async (tx, state) => {
+    await tx.query(
+      `UPDATE records SET sync_state = iif(revision <= ?, 'synced', 'dirty'), rejection = NULL WHERE id ${IN_LIST}`,
+      [batch.lastRevision, JSON.stringify(accepted)],
+    );
+    for (const { id, reason } of rejected) {
+      await tx.query('UPDATE records SET rejection = ? WHERE id = ? AND revision <= ?', [
+        reason,
+        id,
+        batch.lastRevision,
+      ]);
+    }
+    await takeRecords(tx, state, newer, batch.lastRevision);
+    for (const { type } of batch.records) tx.changedTypes.add(type);
+  });
+}

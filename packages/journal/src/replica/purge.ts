@@ -1,0 +1,28 @@
+import { DAY_MS, instantAt, LIMITS, purgedForm } from '@growth-journal/contract';
+import type { Journal, Transaction } from '../store';
+import type { RecordRow } from '../store/records';
+import { IN_LIST } from '../store/sql';
+
+const RECORDS_PER_WRITE = 500;
+
+/** Erases the content of what was deleted 30 days ago. The server does the same by itself, so nothing is pushed. */
+export async function purgeDeleted(journal: Journal): Promise<void> {
+  const due = await journal.query<{ revision: number }>(
+    `SELECT revision FROM records INDEXED BY records_deleted
+     WHERE deleted_at <= ? AND body -> 'purged' IS NULL ORDER BY revision`,
+    [instantAt(journal.stampNow() - LIMITS.purgeAfterDays * DAY_MS)],
+  );
+  for (let start = 0; start < due.length; start += RECORDS_PER_WRITE) {
+    const revisions = due.slice(start, start + RECORDS_PER_WRITE).map(({ revision }) => revision);
+    await journal.write((tx) => purge(tx, revisions), 'server');
+  }
+  // The write-ahead log still holds the pages as they were.
+  if (due.length > 0) await journal.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+async function purge(tx: Transaction, revisions: number[]): Promise<void> {
+  const rows = await tx.query<RecordRow>(`SELECT body, sync_state FROM records WHERE revision ${IN_LIST}`, [
+    JSON.stringify(revisions),
+  ]);
+  await tx.put(rows.map((row) => ({ record: purgedForm(JSON.parse(row.body)), syncState: row.sync_state })));
+}

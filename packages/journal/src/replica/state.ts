@@ -1,0 +1,68 @@
+import type { Dimension, Position, Quality, ServerState } from '@growth-journal/contract';
+import { getLocal, setLocal, type Journal, type Reader, type Transaction } from '../store';
+
+export interface ReplicaState {
+  position: Position;
+  /** When a pull last reached the end, by the device's clock. */
+  lastSyncedAt: string | null;
+  /** Records have arrived since links were last repaired. */
+  needsRepair: boolean;
+  /** Live here until they arrived already purged. The repair may need their content. */
+  overtaken: (Quality | Dimension)[];
+}
+
+type Reply = ServerState & { lastSyncAt?: string };
+
+/** A reply, with the device's clock on either side of it. */
+export interface Exchange<Of extends Reply> {
+  reply: Of;
+  sentAt: number;
+  receivedAt: number;
+}
+
+const KEY = 'replica';
+
+export async function readState(db: Reader): Promise<ReplicaState> {
+  const state = await getLocal<ReplicaState>(db, KEY);
+  return state ?? { position: {}, lastSyncedAt: null, needsRepair: false, overtaken: [] };
+}
+
+export function writeState(tx: Transaction, state: ReplicaState): Promise<void> {
+  return setLocal(tx, KEY, state);
+}
+
+export async function syncPosition(db: Reader): Promise<Position> {
+  return (await readState(db)).position;
+}
+
+export function positionAfter({ since }: Position, { lastSyncAt, receipt, restored }: Reply): Position {
+  return { since: lastSyncAt ?? (restored ? undefined : since), receipt };
+}
+
+/** Stores what a reply brought together with the position that it leads to, both or neither. */
+export function recordExchange(
+  journal: Journal,
+  exchange: Exchange<Reply>,
+  store: (tx: Transaction, state: ReplicaState) => Promise<void>,
+): Promise<void> {
+  return journal.write(async (tx) => {
+    const state = await readState(tx);
+    if (exchange.reply.restored) {
+      // Nothing is known to be on the server now. The pull that starts over clears whatever still is.
+      await tx.query(`UPDATE records SET sync_state = 'dirty' WHERE sync_state = 'synced'`);
+    }
+    await store(tx, state);
+    await writeState(tx, { ...state, position: positionAfter(state.position, exchange.reply) });
+    await learnClockSkew(journal, tx, exchange);
+  }, 'server');
+}
+
+/** The server read its clock at some point of the exchange. The skew moves only as far as that proves it wrong. */
+async function learnClockSkew(journal: Journal, tx: Transaction, exchange: Exchange<Reply>): Promise<void> {
+  const { reply, sentAt, receivedAt } = exchange;
+  if (!reply.serverTime) return;
+  const serverTime = Date.parse(reply.serverTime);
+  const known = journal.clockSkew;
+  const skew = Math.round(Math.min(Math.max(known, serverTime - receivedAt), serverTime - sentAt));
+  if (skew !== known) await journal.setClockSkew(tx, skew);
+}

@@ -1,0 +1,1 @@
+export { createReplicator, type Replicator, type SyncStatus } from './replicator';

@@ -1,0 +1,34 @@
+import type { ServerState } from '@growth-journal/contract';
+import type { Exchange, Journal } from '@growth-journal/journal';
+import type { Remote } from '@growth-journal/remote';
+
+export interface Progress {
+  direction: 'up' | 'down';
+  done: number;
+  total: number | null;
+}
+
+/** What one sync works with. */
+export interface Link {
+  journal: Journal;
+  remote: Pick<Remote, 'push' | 'pull'>;
+  signal: AbortSignal;
+  report(progress: Progress): void;
+}
+
+/** Starts a request that the caller awaits later, after it has stored the reply before. */
+export function startExchange<Reply extends ServerState>(
+  { journal }: Link,
+  request: () => Promise<Reply>,
+): Promise<Exchange<Reply>> {
+  const sentAt = journal.device.now();
+  const exchange = request().then((reply) => ({ reply, sentAt, receivedAt: journal.device.now() }));
+  // It may fail before it is awaited, or never be awaited if storing fails.
+  exchange.catch(() => undefined);
+  return exchange;
+}
+
+/** Lets the request just started get under way, and taps and keys be handled, before the next write. */
+export function yieldThread(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

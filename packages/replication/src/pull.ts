@@ -1,0 +1,27 @@
+import type { PullReply } from '@growth-journal/contract';
+import { positionAfter, syncPosition, takePage, type Exchange } from '@growth-journal/journal';
+import { startExchange, yieldThread, type Link } from './link';
+
+/** Pulls to the end. The next page is on its way while the device stores this one. */
+export async function pullAll(link: Link): Promise<void> {
+  const { journal, remote, signal, report } = link;
+  let position = await syncPosition(journal);
+  const ask = (): Promise<Exchange<PullReply>> => startExchange(link, () => remote.pull(position, { signal }));
+
+  let inFlight: Promise<Exchange<PullReply>> | null = ask();
+  let done = 0;
+  let total: number | null = null;
+  while (inFlight) {
+    const exchange: Exchange<PullReply> = await inFlight;
+    const { reply } = exchange;
+    position = positionAfter(position, reply);
+    inFlight = reply.more ? ask() : null;
+    if (inFlight) await yieldThread();
+    await takePage(journal, exchange);
+
+    if (reply.total !== undefined) [done, total] = [0, reply.total];
+    done += reply.records.length;
+    // Another device may push meanwhile.
+    if (done > 0) report({ direction: 'down', done, total: total && Math.max(total, done) });
+  }
+}

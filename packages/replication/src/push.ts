@@ -1,0 +1,28 @@
+import type { PushReply } from '@growth-journal/contract';
+import { nextBatch, outbox, positionAfter, settlePush, syncPosition, type Exchange } from '@growth-journal/journal';
+import { startExchange, yieldThread, type Link } from './link';
+
+/** Pushes what is unsynced now. One request is in flight at a time, while the device stores and reads around it. */
+export async function pushAll(link: Link): Promise<void> {
+  const { journal, remote, signal, report } = link;
+  const { count: total, lastRevision } = await outbox(journal);
+  let position = await syncPosition(journal);
+  const send = (records: unknown[]): Promise<Exchange<PushReply>> =>
+    startExchange(link, () => remote.push({ records, ...position }, { signal }));
+
+  let batch = await nextBatch(journal, 0, lastRevision);
+  let inFlight = batch && send(batch.records);
+  let done = 0;
+  while (batch && inFlight) {
+    report({ direction: 'up', done, total });
+    const following = await nextBatch(journal, batch.lastRevision, lastRevision);
+    const exchange = await inFlight;
+    position = positionAfter(position, exchange.reply);
+    // After a restore, pulling first shows what the server really lacks.
+    inFlight = following && !exchange.reply.restored ? send(following.records) : null;
+    if (inFlight) await yieldThread();
+    await settlePush(journal, batch, exchange);
+    done += batch.records.length;
+    batch = following;
+  }
+}
