@@ -7,4 +7,6 @@ export interface ServerContext {
   settings: Settings;
   /** Epoch milliseconds. */
   now: () => number;
+  /** Set while there is no Gemini key. */
+  geminiStandInUrl?: string;
 }

@@ -3,10 +3,13 @@ import { buildApp } from './app';
 import { openDatabase } from './db/database';
 import { scheduleSweeps } from './jobs/sweep';
 import type { Settings } from './settings';
+import { startGeminiStandIn, type GeminiStandIn } from './stand-ins/gemini';
 import { StartError } from './StartError';
 
 export interface RunningServer {
   url: string;
+  /** Running while there is no Gemini key. Tests script it and read its log. */
+  geminiStandIn: GeminiStandIn | null;
   /** Lets requests under way finish, then closes the database. */
   close(): Promise<void>;
 }
@@ -23,7 +26,9 @@ export async function startServer(
   try {
     const { db, close: closeDatabase } = await openDatabase(settings);
     cleanups.push(closeDatabase);
-    const context = { db, settings, now };
+    const geminiStandIn = settings.GEMINI_API_KEY ? null : await startGeminiStandIn();
+    if (geminiStandIn) cleanups.push(geminiStandIn.close);
+    const context = { db, settings, now, geminiStandInUrl: geminiStandIn?.url };
     const app = await buildApp(context);
     cleanups.push(await scheduleSweeps(context, app.log), () => app.close());
 
@@ -32,7 +37,7 @@ export async function startServer(
       throw new StartError(`Cannot listen on ${host}:${port} (${code}). Choose another PORT or HOST.`);
     });
     const bound = app.server.address() as AddressInfo;
-    return { url: `http://${host.includes(':') ? `[${host}]` : host}:${bound.port}`, close };
+    return { url: `http://${host.includes(':') ? `[${host}]` : host}:${bound.port}`, geminiStandIn, close };
   } catch (error) {
     await close();
     throw error;

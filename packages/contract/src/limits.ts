@@ -19,5 +19,6 @@ export const LIMITS = {
   coachCallsPerDay: 50,
   cardTitle: 60,
   cardText: 600,
+  cardEvidence: 2000,
   purgeAfterDays: 30,
 } as const;

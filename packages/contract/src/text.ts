@@ -59,3 +59,15 @@ export function tidyTags(tags: readonly string[]): string[] {
   );
   return [...new Set(tidy)].filter(Boolean);
 }
+
+/** Fits a machine's text into a field, ending at a word where it can. Never used on what a person wrote. */
+export function shorten(text: string, max: number): string {
+  if (lengthOf(text) <= max) return text.trim();
+  const head = [...text.trim()].slice(0, max).join('');
+  const lastSpace = head.lastIndexOf(' ');
+  const kept = lastSpace > max / 2 ? head.slice(0, lastSpace) : [...head].slice(0, -1).join('');
+  return `${kept.replace(/[,;:.]$/, '')}…`;
+}
+
+/** Scripts that put no spaces between words, as the inside of a character class. */
+export const UNSPACED_SCRIPTS = '\\u0e00-\\u0eff\\u3040-\\u30ff\\u3400-\\u9fff';

@@ -1,3 +1,7 @@
 export * from './analyse';
+export * from './coach';
 export * from './dimensions';
+export * from './patterns';
+export * from './quotes';
+export * from './scenes';
 export * from './shared';

@@ -3,15 +3,18 @@ import { boundedText } from '../text';
 import { daySchema } from '../time';
 import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
 
-const findingSchema = boundedText('A finding', 1, 400);
-const MOST_FINDINGS = 20;
+export const PATTERNS = { findingLength: 400, mostFindings: 20 } as const;
 
-export const patternFindingsSchema = z.object({
-  repeated: z.array(findingSchema).max(MOST_FINDINGS),
-  avoided: z.array(findingSchema).max(MOST_FINDINGS),
+const findingSchema = boundedText('A finding', 1, PATTERNS.findingLength);
+
+const patternFindingsSchema = z.object({
+  repeated: z.array(findingSchema).max(PATTERNS.mostFindings),
+  avoided: z.array(findingSchema).max(PATTERNS.mostFindings),
   shifts: z
-    .array(z.object({ from: findingSchema, to: findingSchema, note: boundedText('The note', 0, 400) }))
-    .max(MOST_FINDINGS),
+    .array(
+      z.object({ from: findingSchema, to: findingSchema, note: boundedText('The note', 0, PATTERNS.findingLength) }),
+    )
+    .max(PATTERNS.mostFindings),
 });
 
 export const patternReportSchema = envelopeSchema.extend({

@@ -4,8 +4,6 @@ import { boundedText } from '../text';
 import { instantSchema, utcOffsetSchema } from '../time';
 import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
 
-const MOST_SOURCES = 500;
-
 /** Points at words inside a moment without copying them: they are found again by length and fingerprint. */
 export const quotePointerSchema = z.object({
   momentId: idSchema,
@@ -16,12 +14,12 @@ export type QuotePointer = z.infer<typeof quotePointerSchema>;
 
 /** What a machine adds to a card. It merges on `evidenceAt`. */
 export const evidenceSchema = z.object({
-  sourceMomentIds: z.array(idSchema).max(MOST_SOURCES).default([]),
+  sourceMomentIds: z.array(idSchema).max(LIMITS.cardEvidence).default([]),
   /** Times the person met the same cue and did better. */
-  betterMomentIds: z.array(idSchema).max(MOST_SOURCES).default([]),
+  betterMomentIds: z.array(idSchema).max(LIMITS.cardEvidence).default([]),
   quotes: z
     .array(quotePointerSchema)
-    .max(2 * MOST_SOURCES)
+    .max(2 * LIMITS.cardEvidence)
     .default([]),
   evidenceAt: instantSchema.nullable().default(null),
 });

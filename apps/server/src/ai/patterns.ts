@@ -1,0 +1,43 @@
+import { findQuote, type patternsRoute, type ReplyOf, type RequestOf } from '@growth-journal/contract';
+import { z } from 'zod';
+import type { Generate } from './gemini';
+import { DATA_RULES } from './promptParts';
+
+const MOST = { repeated: 8, avoided: 4, shifts: 4 };
+
+const job = {
+  name: 'patterns',
+  model: 'GEMINI_MODEL',
+  instruction: `You are Endo, the coach in a journal for growing an inner quality. Read how the person's wording changes from the "earlier" moments to the "later" ones.
+${DATA_RULES}
+
+- repeated: up to ${MOST.repeated} words or short phrases that they use again and again and that show how they see themselves. Copy each exactly as they spell it; it must stand in at least two moments. No filler, names or mere topics.
+- avoided: up to ${MOST.avoided} things that mattered earlier and then vanish without an ending, or that they touch and steer away from. One short sentence each, to "you", saying what you noticed and not why.
+- shifts: up to ${MOST.shifts} changes in how they put things. "from" is a short phrase copied exactly from an earlier moment, "to" a short phrase copied exactly from a later one, and "note" one kind, honest sentence on the change. Prefer changes seen several times.
+Leave a list empty rather than stretch. No diagnosis. Write in the person's language.`,
+  answer: z.object({
+    repeated: z.array(z.string()),
+    avoided: z.array(z.string()),
+    shifts: z.array(z.object({ from: z.string(), to: z.string(), note: z.string() })),
+  }),
+} as const;
+
+function standsIn(moments: readonly { text: string }[], phrase: string, times: number): boolean {
+  let found = 0;
+  return moments.some(({ text }) => findQuote(text, phrase) && ++found >= times);
+}
+
+export async function readPatterns(
+  generate: Generate,
+  request: RequestOf<typeof patternsRoute>,
+): Promise<ReplyOf<typeof patternsRoute>> {
+  const { repeated, avoided, shifts } = await generate(job, request);
+  const { earlier, later } = request;
+  return {
+    repeated: [...new Set(repeated)]
+      .slice(0, MOST.repeated)
+      .filter((words) => standsIn([...earlier, ...later], words, 2)),
+    avoided: avoided.slice(0, MOST.avoided),
+    shifts: shifts.slice(0, MOST.shifts).filter(({ from, to }) => standsIn(earlier, from, 1) && standsIn(later, to, 1)),
+  };
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { aiMomentSchema, aiQualitySchema, type AiRoute } from './shared';
+
+export const MOST_MOMENTS_PER_HALF = 600;
+
+const halfSchema = z.array(aiMomentSchema.pick({ text: true, date: true })).max(MOST_MOMENTS_PER_HALF);
+
+export const patternsRoute = {
+  path: '/ai/patterns',
+  request: z.object({ quality: aiQualitySchema.optional(), earlier: halfSchema, later: halfSchema }),
+  reply: z.object({
+    repeated: z.array(z.string()),
+    avoided: z.array(z.string()),
+    shifts: z.array(z.object({ from: z.string(), to: z.string(), note: z.string() })),
+  }),
+} satisfies AiRoute;

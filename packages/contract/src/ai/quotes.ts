@@ -1,0 +1,54 @@
+import { UNSPACED_SCRIPTS } from '../text';
+
+const IGNORED = /[\s'‘’‛ʼ`"“”„«»]/;
+const INSIDE_WORD = new RegExp(`^(?![${UNSPACED_SCRIPTS}])[\\p{L}\\p{N}]$`, 'u');
+const EDGE_PUNCTUATION = /[\s.,;:!?…。，！？]/;
+const APOSTROPHE = /['’]/;
+
+/** The text without spacing, quote marks or case, and where each remaining character stood. */
+function bare(text: string): { letters: string; positions: number[] } {
+  let letters = '';
+  const positions: number[] = [];
+  for (let at = 0; at < text.length; at++) {
+    if (IGNORED.test(text[at]!)) continue;
+    for (const letter of text[at]!.toLowerCase().normalize('NFD')) {
+      letters += letter;
+      positions.push(at);
+    }
+  }
+  return { letters, positions };
+}
+
+function trimPunctuation(quote: string): string {
+  let [start, end] = [0, quote.length];
+  while (start < end && EDGE_PUNCTUATION.test(quote[start]!)) start++;
+  while (start < end && EDGE_PUNCTUATION.test(quote[end - 1]!)) end--;
+  return quote.slice(start, end);
+}
+
+/** "I can" does not stand in "I can't", nor "able" in "unable". */
+function cutsAWord(text: string, start: number, end: number): boolean {
+  const inWord = (at: number): boolean => INSIDE_WORD.test(text[at] ?? '');
+  const contracted = APOSTROPHE.test(text[end] ?? '') && /t/i.test(text[end + 1] ?? '');
+  return (inWord(start) && inWord(start - 1)) || (inWord(end - 1) && (inWord(end) || contracted));
+}
+
+/** Where `quote` stands in `text` word for word, allowing for spacing, quote marks and case. */
+export function findQuote(text: string, quote: string): [start: number, end: number] | null {
+  const wanted = bare(trimPunctuation(quote)).letters;
+  if (!wanted) return null;
+  const { letters, positions } = bare(text);
+  for (let at = letters.indexOf(wanted); at >= 0; at = letters.indexOf(wanted, at + 1)) {
+    const [start, end] = [positions[at]!, positions[at + wanted.length - 1]! + 1];
+    if (!cutsAWord(text, start, end)) return [start, end];
+  }
+  return null;
+}
+
+const QUOTATION =
+  /"[^"\n]+"|“[^“”\n]+”|„[^„“\n]+“|«[^«»\n]+»|「[^「」\n]+」|(?<![\p{L}\p{N}])['‘](?:[^'‘’\n]|(?<=\p{L})['’](?=\p{L}))+['’](?![\p{L}\p{N}])/gu;
+
+/** Rewrites each quotation in prose. `words` is what stands between the marks. */
+export function replaceQuotations(prose: string, rewrite: (words: string, quotation: string) => string): string {
+  return prose.replace(QUOTATION, (quotation) => rewrite(quotation.slice(1, -1), quotation));
+}
