@@ -40,8 +40,8 @@ export async function momentOutlines(db: Reader, filter: MomentFilter): Promise<
 }
 
 /** The folded text and tags of every matching moment, newest first. */
-export function searchableTexts(db: Reader, filter: MomentFilter): Promise<[id: string, text: string][]> {
-  return survey(db, 'id, search_text', filter);
+export function searchableTexts(db: Reader, filter: MomentFilter): Promise<[id: string, day: Day, text: string][]> {
+  return survey(db, 'id, day, search_text', filter);
 }
 
 const TAG_WINDOW = 300;

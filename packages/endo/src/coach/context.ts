@@ -1,0 +1,110 @@
+import type { Exchange } from '@growth-journal/anonymiser';
+import {
+  COACH,
+  LIMITS,
+  replaceCitations,
+  type CoachMessage,
+  type coachRoute,
+  type Hidden,
+  type RequestOf,
+} from '@growth-journal/contract';
+import { dayOfMoment } from '@growth-journal/growth';
+import {
+  commonTags,
+  dimensionStandings,
+  getRecord,
+  journalSpan,
+  listChildren,
+  listMoments,
+  type Journal,
+} from '@growth-journal/journal';
+import type { Endo } from '../endo';
+import { outgoingDimension, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
+import { evidenceIds, outgoingCard } from '../privacy/outgoingCard';
+import { oldLoopsInARow, tally } from '../scenes/progress';
+
+type Request = Hidden<RequestOf<typeof coachRoute>>;
+
+const HISTORY_READ = 100;
+const FOCUS_LASTS_MESSAGES = 7;
+const FOCUS_MOMENTS = 15;
+
+async function overviewOf(journal: Journal, exchange: Exchange, qualityId: string): Promise<Request['overview']> {
+  const standings = await dimensionStandings(journal, qualityId, 'endo');
+  const span = await journalSpan(journal, qualityId);
+  const tags = await commonTags(journal, { qualityId, forEndo: true }, COACH.mostCommonTags);
+  const trying = (await listChildren(journal, 'sceneCard', qualityId)).filter(({ status }) => status === 'trying');
+  return {
+    quality: await outgoingQuality(journal, exchange, qualityId),
+    today: journal.today(),
+    journal: span ? { ...span, momentCount: standings.reduce((sum, own) => sum + own.momentCount, 0) } : undefined,
+    dimensions: standings.map(({ dimension, strength, attention }) => ({
+      ...outgoingDimension(exchange, dimension),
+      strength,
+      needsAttention: attention,
+    })),
+    commonTags: tags.map((tag) => exchange.hide(tag).text),
+    pathsBeingTried: await Promise.all(
+      trying.slice(0, COACH.mostPaths).map(async (card) => {
+        const checkIns = await listChildren(journal, 'checkIn', card.id);
+        const { newPath: tookNewPath, oldLoop } = tally(checkIns);
+        const wording = await outgoingCard(journal, exchange, card);
+        return { ...wording, tookNewPath, oldLoop, oldLoopsInARow: oldLoopsInARow({ card, checkIns }) };
+      }),
+    ),
+  };
+}
+
+/** The thread up to `message`, oldest first. A reply goes out again only while all that it cites still stands. */
+async function historyOf(journal: Journal, message: CoachMessage): Promise<CoachMessage[]> {
+  const earlier = (await listChildren(journal, 'coachMessage', message.qualityId, HISTORY_READ))
+    .filter(({ createdAt, status }) => createdAt < message.createdAt && status === 'sent')
+    .slice(0, LIMITS.coachHistory - 1)
+    .reverse();
+  const citedIds = earlier.flatMap(({ citedMomentIds }) => citedMomentIds);
+  const cited = new Map((await sendableMoments(journal, citedIds)).map((moment) => [moment.id, moment]));
+  const dateOf = (id: string): string => (cited.has(id) ? `(${dayOfMoment(cited.get(id)!)})` : '');
+  const standing = earlier
+    .filter(({ citedMomentIds, createdAt }) =>
+      citedMomentIds.every((id) => (cited.get(id)?.updatedAt ?? '~') <= createdAt),
+    )
+    .map((own) => (own.role === 'coach' ? { ...own, text: replaceCitations(own.text, dateOf) } : own));
+  return [...standing, message];
+}
+
+export async function prepareCoach(
+  endo: Endo,
+  message: CoachMessage,
+): Promise<{ request: Request; exchange: Exchange }> {
+  const { journal } = endo;
+  const { qualityId } = message;
+  const history = await historyOf(journal, message);
+  await endo.learn(history.filter(({ role }) => role === 'user').map(({ text }) => text));
+  const exchange = await endo.beginExchange();
+
+  const cardId = history
+    .slice(-FOCUS_LASTS_MESSAGES)
+    .flatMap(({ sceneCardId }) => sceneCardId ?? [])
+    .at(-1);
+  const card = cardId ? await getRecord(journal, 'sceneCard', cardId) : null;
+  const evidence = card ? (await sendableMoments(journal, evidenceIds(card))).slice(-FOCUS_MOMENTS) : [];
+  const recent = await listMoments(journal, { qualityId, forEndo: true }, LIMITS.coachMoments);
+  const moments = [...new Map([...evidence, ...recent].map((moment) => [moment.id, moment])).values()]
+    .slice(0, LIMITS.coachMoments)
+    .sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
+
+  const request: Request = {
+    overview: await overviewOf(journal, exchange, qualityId),
+    focus: card
+      ? {
+          ...(await outgoingCard(journal, exchange, card)),
+          sourceAliases: evidence
+            .filter(({ id }) => card.sourceMomentIds.includes(id))
+            .map(({ id }) => exchange.alias(id)),
+        }
+      : undefined,
+    moments: moments.map((moment) => outgoingMoment(exchange, moment)),
+    messages: history.map(({ role, text }) => ({ role, text: exchange.hide(text).text })),
+  };
+  return { request, exchange };
+}

@@ -1,0 +1,122 @@
+import type { Exchange } from '@growth-journal/anonymiser';
+import {
+  boundedText,
+  citation,
+  coachRoute,
+  LIMITS,
+  replaceCitations,
+  shorten,
+  stampAfter,
+  type CoachMessage,
+  type ReplyOf,
+} from '@growth-journal/contract';
+import {
+  getRecords,
+  keepDraft,
+  listChildren,
+  RuleError,
+  type Journal,
+  type Transaction,
+} from '@growth-journal/journal';
+import { RemoteError } from '@growth-journal/remote';
+import { showsRisk } from '../crisis';
+import type { Endo } from '../endo';
+import { outgoingMoment, sendableMoments } from '../privacy/outgoing';
+import { prepareCoach } from './context';
+import { lookBack } from './lookBack';
+
+type Reply = ReplyOf<typeof coachRoute>;
+
+const messageSchema = boundedText('A message', 1, LIMITS.coachMessage);
+
+/** Later than the last message, even if another device's clock ran ahead. */
+async function nextInThread(tx: Transaction, qualityId: string): Promise<string> {
+  const [last] = await listChildren(tx, 'coachMessage', qualityId, 1);
+  return stampAfter(last?.createdAt ?? null, tx.nowMs);
+}
+
+/** Stores the person's message as pending. Nothing is sent until `answerMessage`. */
+export async function addMessage(
+  journal: Journal,
+  {
+    qualityId,
+    text,
+    sceneCardId = null,
+  }: Pick<CoachMessage, 'qualityId' | 'text'> & Partial<Pick<CoachMessage, 'sceneCardId'>>,
+): Promise<CoachMessage> {
+  const problem = messageSchema.safeParse(text).error?.issues[0];
+  if (problem) throw new RuleError(problem.message, 'text');
+  return journal.write(async (tx) => {
+    if (!sceneCardId) await keepDraft(tx, `coach:${qualityId}`, null);
+    const createdAt = await nextInThread(tx, qualityId);
+    const risk = showsRisk(text);
+    return tx.create('coachMessage', {
+      qualityId,
+      role: 'user',
+      text,
+      status: 'pending',
+      sceneCardId,
+      risk,
+      createdAt,
+    });
+  });
+}
+
+/** The reply in the person's own names, with ids for aliases. A cited moment with no place in the text goes last. */
+function restored(
+  reply: Reply,
+  exchange: Exchange,
+  sent: readonly { alias: string }[],
+): Pick<CoachMessage, 'text' | 'citedMomentIds'> {
+  const cited = new Set<string>();
+  const cite = (alias: string): string => {
+    const id = sent.some((moment) => moment.alias === alias) && exchange.idOf(alias);
+    if (id) cited.add(id);
+    return id ? citation(id) : '';
+  };
+  const prose = replaceCitations(reply.text, cite, (text) => exchange.restore(text));
+  if (!prose.trim()) throw new RemoteError('bad_reply', 'Endo sent an empty reply.');
+  const unplaced = reply.citedAliases.map((alias) => (cited.has(exchange.idOf(alias) ?? '') ? '' : cite(alias)));
+  const text = shorten([prose, ...unplaced].filter(Boolean).join(' '), LIMITS.coachReply);
+  return { text, citedMomentIds: [...cited] };
+}
+
+async function setStatus(tx: Transaction, id: string, status: CoachMessage['status']): Promise<boolean> {
+  const messages = await getRecords(tx, 'coachMessage', [id]);
+  await tx.nudge(messages, { status });
+  return messages.length > 0;
+}
+
+/** Gets and stores Endo's reply, and returns the calls left today. On failure the message is marked for a retry. */
+export async function answerMessage(
+  endo: Endo,
+  message: CoachMessage,
+  onLookBack?: () => void,
+): Promise<number | undefined> {
+  const { journal } = endo;
+  const { id, qualityId } = message;
+  try {
+    const { request, exchange } = await prepareCoach(endo, message);
+    let { moments } = request;
+    let { reply, demo } = await endo.ask(coachRoute, request);
+    if (reply.lookBack) {
+      onLookBack?.();
+      const { search, ticket } = reply.lookBack;
+      const terms = search.terms.map((term) => exchange.restore(term));
+      const found = await sendableMoments(journal, await lookBack(journal, qualityId, { ...search, terms }));
+      moments = found.map((moment) => outgoingMoment(exchange, moment));
+      ({ reply, demo } = await endo.ask(coachRoute, { ...request, moments, lookBackTicket: ticket }));
+    }
+    const answer = { ...restored(reply, exchange, moments), risk: reply.risk, demo };
+    await journal.write(async (tx) => {
+      if (!(await setStatus(tx, id, 'sent'))) return;
+      // An id made from the message's means that a retry, even on another device, cannot leave two replies.
+      const createdAt = await nextInThread(tx, qualityId);
+      await tx.create('coachMessage', { id: `re-${id}`, qualityId, role: 'coach', createdAt, ...answer });
+    });
+    return reply.remaining;
+  } catch (error) {
+    await journal.write((tx) => setStatus(tx, id, 'failed'));
+    throw error;
+  }
+}

@@ -1,0 +1,38 @@
+import type { Moment } from '@growth-journal/contract';
+import { dayOfMoment, daysBetween } from '@growth-journal/growth';
+import { dimensionStandings, listChildren, listMoments, type Journal } from '@growth-journal/journal';
+
+export interface Opener {
+  text: string;
+  sceneCardId: string | null;
+}
+
+const RECENT = 10;
+const HIGH_RESISTANCE = 7;
+const MOST_OPENERS = 3;
+
+const wasHard = ({ sentiment, resistance, momentType }: Moment): boolean =>
+  sentiment === 'negative' || (momentType !== 'win' && (resistance ?? 0) >= HIGH_RESISTANCE);
+
+const whenWas = (days: number): string => (days < 1 ? 'today' : days === 1 ? 'yesterday' : `${days} days ago`);
+
+/** An opener becomes the person's own message, which goes out again and again, so it never copies a moment or card. */
+export async function suggestOpeners(journal: Journal, qualityId: string): Promise<Opener[]> {
+  const standings = await dimensionStandings(journal, qualityId, 'endo');
+  const path = (await listChildren(journal, 'sceneCard', qualityId)).find(({ status }) => status === 'trying');
+  const hard = (await listMoments(journal, { qualityId, forEndo: true }, RECENT)).find(wasHard);
+  const hardIn = standings.find(({ dimension }) => dimension.id === hard?.dimensionId)?.dimension.name;
+  const flagged = standings.find(({ attention }) => attention);
+
+  const texts = [
+    hard &&
+      `Help me look at the hard ${hardIn} moment from ${whenWas(daysBetween(dayOfMoment(hard), journal.today()))}.`,
+    flagged?.attention === 'quiet' && `${flagged.dimension.name} has gone quiet. How do I get back to it?`,
+    flagged?.attention === 'weak' && `I feel stuck with ${flagged.dimension.name}. Where do I start?`,
+    'Where have I grown since I started?',
+  ];
+  return [
+    ...(path ? [{ text: 'How is my New Path going?', sceneCardId: path.id }] : []),
+    ...texts.flatMap((text) => (text ? { text, sceneCardId: null } : [])),
+  ].slice(0, MOST_OPENERS);
+}

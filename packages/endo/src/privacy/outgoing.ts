@@ -1,0 +1,40 @@
+import type { Exchange, Hiding } from '@growth-journal/anonymiser';
+import type { AiMoment, Dimension, Hidden, HiddenText, Moment } from '@growth-journal/contract';
+import { dayOfMoment } from '@growth-journal/growth';
+import { allTags, getRecord, getRecords, RuleError, type Reader } from '@growth-journal/journal';
+
+/** Reads moments for sending: oldest first, and none that is deleted or kept from Endo. */
+export async function sendableMoments(db: Reader, ids: readonly string[]): Promise<Moment[]> {
+  const moments = await getRecords(db, 'moment', ids);
+  return moments.filter(({ keptFromEndo }) => !keptFromEndo).sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
+}
+
+export function outgoingMoment(
+  exchange: Exchange,
+  moment: Moment,
+  hiding: Hiding = exchange.hide(moment.text),
+): Hidden<AiMoment> {
+  const tags = allTags(moment);
+  return {
+    alias: exchange.alias(moment.id),
+    date: dayOfMoment(moment),
+    dimensionAlias: exchange.alias(moment.dimensionId),
+    momentType: moment.momentType ?? undefined,
+    resistance: moment.resistance ?? undefined,
+    tags: tags.length > 0 ? tags.map((tag) => exchange.hide(tag).text) : undefined,
+    text: hiding.text,
+  };
+}
+
+export function outgoingDimension(
+  exchange: Exchange,
+  { id, name, description }: Dimension,
+): Record<'alias' | 'name' | 'description', HiddenText> {
+  return { alias: exchange.alias(id), name: exchange.hide(name).text, description: exchange.hide(description).text };
+}
+
+export async function outgoingQuality(db: Reader, exchange: Exchange, qualityId: string): Promise<HiddenText> {
+  const quality = await getRecord(db, 'quality', qualityId);
+  if (!quality) throw new RuleError('That Quality has been deleted.');
+  return exchange.hide(quality.name).text;
+}

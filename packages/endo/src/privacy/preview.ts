@@ -1,0 +1,40 @@
+import { wordsOf } from '@growth-journal/anonymiser';
+import type { Endo } from '../endo';
+
+/** A stretch of outgoing text. Put together, the pieces are exactly what is sent. */
+export interface PreviewPiece {
+  sent: string;
+  /** The original word or name, where a word rule can change what is sent. */
+  word: string | null;
+  hidden: boolean;
+}
+
+const ALWAYS_HIDDEN = /^\[(EMAIL|PHONE|URL|HANDLE)/;
+
+function visiblePieces(text: string): PreviewPiece[] {
+  const pieces: PreviewPiece[] = [];
+  let at = 0;
+  for (const { start, end } of wordsOf(text)) {
+    const word = text.slice(start, end);
+    pieces.push({ sent: text.slice(at, start), word: null, hidden: false }, { sent: word, word, hidden: false });
+    at = end;
+  }
+  return [...pieces, { sent: text.slice(at), word: null, hidden: false }];
+}
+
+/** "What Endo sees" of each text. */
+export async function previewOutgoing(endo: Endo, texts: readonly string[]): Promise<PreviewPiece[][]> {
+  const exchange = await endo.beginExchange();
+  return texts.map((text) => {
+    const hiding = exchange.hide(text);
+    const pieces: PreviewPiece[] = [];
+    let at = 0;
+    for (const { start, end, hiddenStart, hiddenEnd } of hiding.spans) {
+      const sent = hiding.text.slice(hiddenStart, hiddenEnd);
+      const word = ALWAYS_HIDDEN.test(sent) ? null : text.slice(start, end);
+      pieces.push(...visiblePieces(hiding.text.slice(at, hiddenStart)), { sent, word, hidden: true });
+      at = hiddenEnd;
+    }
+    return [...pieces, ...visiblePieces(hiding.text.slice(at))].filter(({ sent }) => sent);
+  });
+}
