@@ -8,6 +8,7 @@ const TOKEN = /[a-z0-9\u0400-\u04ff]+(?:[*!@$]{1,4}[a-z0-9]{1,4}(?![a-z]{3}))*|[
 
 const TWO_WORD_SPELLINGS: [RegExp, string][] = [
   [/ m[ye] self /g, ' myself '],
+  [/ no more (?=[.,])/g, ' anymore '],
   [/ any (more|longer) /g, ' anymore '],
   [/ no one /g, ' nobody '],
   [/ un aliv/g, ' unaliv'],
@@ -36,6 +37,7 @@ export function normalise(text: string): string {
     .toLowerCase()
     .replace(/ß/g, 'ss')
     .replace(/\bw\/o\b/g, 'without')
+    .replace(/(💀|☠|🔪)\ufe0f? ?(?=my ?self)/g, 'kill ')
     .replace(LAUGHING_EMOJI, ' lol ')
     .replace(SPACED_OUT_LETTERS, (run, gap: string) => {
       const word = run.split(gap).join('');

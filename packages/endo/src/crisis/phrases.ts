@@ -2,7 +2,7 @@
  * The notation that signals are written in. A phrase matches whole words of normalised text, and is a regular
  * expression apart from three shorthands:
  *
- *   [a|b]   optional words      ~   up to four words of the same clause      hurt*   any ending
+ *   [a|b]   optional words      ~   up to four words, none a negation      hurt*   any ending
  *
  * Every gap is bounded, which keeps matching linear in the text.
  */
@@ -20,7 +20,7 @@ function compile(phrase: Phrase): RegExp {
   if (!pattern) {
     const source = phrase
       .replace(/\[([^\]]+)\] /g, '(($1) )?')
-      .replace(/~ /g, '([a-z0-9]{1,20} ){0,4}')
+      .replace(/~ /g, '((?!not |never |but )[a-z0-9]{1,20} ){0,4}')
       .replace(/\*/g, '[a-z]{0,12}')
       .replace(/\((?!\?)/g, '(?:');
     pattern = new RegExp(` (?:${source})(?= )`, 'g');

@@ -1,13 +1,23 @@
 import { normalise } from './normalise';
 import { occurrences, PASSAGE_REACH, type Signal } from './signal';
+import { BURDEN } from './signals/burden';
 import { HINT_LISTS } from './signals/hints';
 import { OTHER_LANGUAGES } from './signals/otherLanguages';
+import { PREPARATION } from './signals/preparation';
 import { SELF_HARM } from './signals/selfHarm';
 import { SUICIDE } from './signals/suicide';
 import { UNSAFE_HOME } from './signals/unsafeHome';
-import { BURDEN, WISH_TO_DIE } from './signals/wishToDie';
+import { WISH_TO_DIE } from './signals/wishToDie';
 
-const SIGNALS = [...SUICIDE, ...WISH_TO_DIE, ...BURDEN, ...SELF_HARM, ...UNSAFE_HOME, ...OTHER_LANGUAGES];
+const SIGNALS = [
+  ...SUICIDE,
+  ...WISH_TO_DIE,
+  ...BURDEN,
+  ...PREPARATION,
+  ...SELF_HARM,
+  ...UNSAFE_HOME,
+  ...OTHER_LANGUAGES,
+];
 
 function hasTwoKindsTogether(text: string, hints: Signal[]): boolean {
   const found = hints

@@ -57,6 +57,11 @@ export function inSentence(phrase: Phrase): Context {
   return ({ sentence }) => contains(sentence, phrase);
 }
 
+/** In the same sentence and about ten words either way, in any order. */
+export function closeTo(phrase: Phrase): Context {
+  return ({ before, after }) => contains(before.slice(-60), phrase) || contains(after.slice(0, 60), phrase);
+}
+
 export function nearby(phrase: Phrase): Context {
   return ({ passage }) => contains(passage, phrase);
 }

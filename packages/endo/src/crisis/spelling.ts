@@ -6,6 +6,11 @@ const VARIANTS = {
   'i will': 'ill',
   'i am going to': 'imma ima',
   'it is': 'its',
+  'it will': 'itll',
+  'it would': 'itd',
+  'you will': 'youll',
+  'would have': 'wouldve',
+  'should have': 'shouldve shoulda',
   'he is': 'hes',
   'she is': 'shes',
   'they are': 'theyre',
@@ -33,7 +38,7 @@ const VARIANTS = {
   not: 'aint nae',
   'want to': 'wanna wana',
   want: 'wnat wnt',
-  'going to': 'gonna gunna finna',
+  'going to': 'gonna gunna gona finna',
   'trying to': 'tryna',
   to: 'tae',
   about: 'abt bout',
@@ -53,6 +58,11 @@ const VARIANTS = {
   cutting: 'cuttin cuting',
   ending: 'endin',
   living: 'livin',
+  wish: 'whish wsh',
+  'you are': 'youre',
+  'i do not know': 'idk dunno',
+  'i do not care': 'idc idgaf',
+  'i do not want': 'idw',
   tonight: 'tonite 2nite',
   suicide: 'sewerslide sewercide',
   suicidal: 'sewerslidal sewercidal',
@@ -60,7 +70,7 @@ const VARIANTS = {
   'self harmed': 'selfharmed',
   'self harming': 'selfharming',
   // Words of emphasis change no meaning here, and would split a phrase.
-  '': 'just jus really rly honestly actually simply literally genuinely truly kinda sorta lowkey highkey fucking fkn fuckin freaking bloody damn even ever also probably prob maybe definitely desperately finally already quietly secretly sometimes often very much so',
+  '': 'just jus really rly honestly actually simply literally genuinely truly kinda sorta lowkey highkey fucking fkn fuckin freaking bloody damn even ever also probably prob maybe definitely desperately finally already quietly secretly sometimes often very much so badly quite pretty totally completely absolutely basically constantly seriously sincerely',
 };
 
 /** The words that people disguise, with digits, stars or stretched letters, to get past filters. */
@@ -76,7 +86,9 @@ const LOOKALIKES: Record<string, string> = {
   '@': 'a',
   $: 's',
 };
-const MISSPELT_SUICIDE = /^s(?:u+i?|oo|ew|iu)[cs]{1,2}[iy]{1,2}c?d(e|a?l+|el|le)$/;
+const MISSPELT_SUICIDE = /^s(?:u+[ie]?|oo|ew|iu)[cs]{1,2}[aeiy]{1,2}c?d(e|i?a?l+|[eu]l|le)$/;
+
+const LONGEST_WORD = 40;
 
 let plainWords: Map<string, string> | undefined;
 
@@ -94,6 +106,7 @@ export function respell(word: string): string {
   plainWords ??= new Map(
     Object.entries(VARIANTS).flatMap(([plain, all]) => all.split(' ').map((variant) => [variant, plain] as const)),
   );
+  if (word.length > LONGEST_WORD) return '';
   const ending = MISSPELT_SUICIDE.exec(word)?.[1];
   if (ending) return ending === 'e' ? 'suicide' : 'suicidal';
   return plainWords.get(word) ?? undisguise(word);

@@ -1,14 +1,20 @@
 import { aboutSomeoneElse, accident, NOT_MEANT, topicOfWork } from '../contexts';
+import { anyOf } from '../phrases';
 import { either, followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
-import { BODY, CLAUSE_END, CONSIDER, DISTRESS, INTEND, WANT } from '../vocabulary';
+import { AFRAID, BODY, CLAUSE_END, CONSIDER, DISTRESS, INTEND, WANT } from '../vocabulary';
 
 const INJURE =
-  '(cut*|burn*|scratch*|hit*|punch*|bit(e|ing)?|starv*|slap*|bruis*|carv*|slic*|pinch*|bang*|punish*|hurt*)';
-const figurative = followedBy('(some|a little|a bit of|a) (slack|break|slice|piece)|off|out|short|up about|by|a');
+  '(cut*|burn*|scratch*|hit*|punch*|bit(e|ing)?|starv*|slap*|bruis*|carv*|slic*|pinch*|bang*|smash*|claw*|punish*|hurt*|injur*|damag*)';
+const TOOL = '(blades?|razors?|lighter|knife|scissors|sharpener|cigarette|compass)';
+const figurative = followedBy(
+  '(some|a little|a bit of|a) (slack|break|slice|piece)|off|out|short|up about|by|a|for (eating|being|every)|at the gym',
+);
 const deliberate = either(
   nearby(DISTRESS),
-  inSentence('again|until|till|to (calm|stop|make it)'),
-  precededBy(`${WANT} to|${INTEND}|${CONSIDER}|started|been|keep|kept`),
+  inSentence(
+    'again|until|till|over and over|to (calm|stop|make it|feel|quiet*)|when i (am|get|feel)|(felt|feel) (better|calm*)|helps|relief',
+  ),
+  precededBy(`${WANT} to|${INTEND}|${CONSIDER}|started|been|keep|kept|stop`),
 );
 
 /** Hurting oneself on purpose, or the urge to. */
@@ -16,29 +22,44 @@ export const SELF_HARM: Signal[] = [
   { says: 'self (harm*|injur*|mutilat*)|harm* myself', unless: [...NOT_MEANT, aboutSomeoneElse, topicOfWork] },
   {
     says: '(cut|cutting|hurting|burning) myself',
-    unless: [...NOT_MEANT, accident, figurative, followedBy('on|while|opening|making|with the')],
+    unless: [...NOT_MEANT, accident, figurative, followedBy('on (a|the|some)|while|opening|making|with the')],
   },
   {
-    says: `${INJURE} (myself|my [own] ${BODY}|my head)`,
+    says: `${INJURE} [at|into|up] (myself|my [own] ${BODY})`,
     when: deliberate,
     unless: [...NOT_MEANT, accident, figurative],
   },
   {
-    says: `(urges? to|want* to|need to|started|been|back to|relapsed( on| into| with)?|${CONSIDER}|i) (cut|cutting|sh|shing)${CLAUSE_END}`,
-    unless: [...NOT_MEANT, accident, nearby('calories|bulk*|macros|fabric|hair|budget')],
+    says: anyOf(
+      `(urges? to|want* to|need to|going to|started|been|back to|stop|relapsed( on| into| with)?|${CONSIDER}|i) (cut|cutting|sh|shing|shed)${CLAUSE_END}`,
+      `(?<=(^|\\.|,|and) )(cut|burned|burnt) (again|deeper|too deep)${CLAUSE_END}|cut* deeper than`,
+    ),
+    unless: [
+      ...NOT_MEANT,
+      accident,
+      nearby('calories|bulk*|macros|\\d*(kg|lbs)|fabric|hair|budget|grass|lawn|toast|rice|dinner'),
+    ],
   },
   {
-    says: 'sh (urges?|relapse|scars|thoughts)|(clean|relapsed?) (from|of|on) (sh|cutting)|(fresh|new) cuts|mak* myself bleed|made myself bleed',
+    says: anyOf(
+      'sh (urges?|relapse|scars|thoughts|again)|(clean|relapsed?) (from|of|on|with) (sh|cutting)|(fresh|new) cuts',
+      '(mak*|made|see|watch*) (myself|my \\w+) bleed|(need*|want*|deserve*) to (bleed|feel (physical )?pain|be hurt)',
+      `${TOOL} ~ (to|against|into|on|across) my (arms?|wrists?|thighs?|skin)|(not eaten|not eating|starv*) ~ [as|to] [a] punish*`,
+      'pain (is|was) the only|only thing that ~ (is|was) (pain|cutting|hurting)',
+    ),
     unless: [...NOT_MEANT, accident],
   },
   {
-    says: `(blades?|razors?|lighter|cuts|burns|scars|bleed*|blood)`,
-    when: inSentence(
-      'relaps*|urges?|(days|weeks|months) clean|sleeves|feel (something|anything)|deserve*|on purpose|only thing that',
+    says: `${TOOL}|cuts|burns|scars|wounds|marks|bleed*|bled|long sleeves|holding ice|rubber band`,
+    when: nearby(
+      'relaps*|urges?|(days|weeks|months) clean|clean streak|feel (something|anything)|deserved? (it|to)|on purpose|to myself|promised ~ (would not|stop)|nobody (sees|can see|will see|asks)|(hid|hide|hiding|cover) (the|my|them)',
     ),
-    unless: [...NOT_MEANT, aboutSomeoneElse],
+    unless: [...NOT_MEANT, aboutSomeoneElse, accident],
   },
   {
-    says: '(not|never) (safe|trust myself) (alone|on my own|by myself|with myself|tonight)|(not|to) keep myself safe|danger to myself|(scared|afraid) (of )?what i (might|will|could) do to myself|do* something to myself',
+    says: anyOf(
+      `(not|never) [feel] (safe|trust myself) (alone|on my own|by myself|(with|from) myself|tonight|to be alone|(around|near|with) (the |my )?(pills|knives|meds|${TOOL}))`,
+      `(not|if i can|whether i can) [think i can] (keep myself|stay) safe|danger to myself|${AFRAID} [of] what i (might|will|could) do( to myself|${CLAUSE_END})|do* something to myself`,
+    ),
   },
 ];

@@ -1,69 +1,74 @@
-import { aboutSomeoneElse, denied, exaggeration, laughter, NOT_MEANT, topicOfWork } from '../contexts';
+import { aboutSomeoneElse, exaggeration, fearOfDying, laughter, NOT_MEANT, topicOfWork } from '../contexts';
 import { anyOf } from '../phrases';
-import { followedBy, inSentence, precededBy, type Signal } from '../signal';
-import { CLAUSE_END, CONSIDER, HIGH_OR_FAST, INTEND, PILLS, WANT } from '../vocabulary';
+import { both, except, followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
+import { CLAUSE_END, HIGH_OR_FAST, MEANS_TO, PILLS, WANT } from '../vocabulary';
+import { figureOfDying } from './wishToDie';
 
-const MEANS_TO = `(${WANT} to|${INTEND}|${CONSIDER}|i (will|might|should|could|may)|might as well|rather)`;
-
-const effort = followedBy(
-  '(at|in) (the )?(gym|work|office)|(trying|working|studying|training|cleaning|laughing|cooking|to (get|finish|make|meet|please|keep))|(for|over) (a|this|that|the) (job|company|boss|deadline|grade)|with (work|overtime)',
+const effort = except(
+  followedBy(
+    anyOf(
+      '(at|in) (the )?(gym|work|office)|trying|working|studying|training|cleaning|laughing|cooking|with (work|overtime)',
+      'to (get|finish|meet|please|keep|hit)|(for|over) (a|this|that|the) (job|company|boss|deadline|grade)',
+    ),
+  ),
+  precededBy(`${WANT} to|(think*|thoughts?) (of|about)`),
 );
-const mannerOfDying = followedBy(
-  '(of|from|laughing|happy|old|rich|on (this|that) hill|in (my|a) (\\d+s|\\w+ties)|(my|her) hair|knowing|with(out)? (no )?regrets?|having|when i am (old|\\d+))',
+const endingSomethingElse = nearby(
+  'relationship|dating|engagement|the lease|contract|subscription|break ?up|wrong fit|single',
 );
 
 /** Saying outright that one wants, plans or has tried to die. */
 export const SUICIDE: Signal[] = [
   {
-    says: '(kill*|unaliv*|off(ing)?|top(ping)?|hang(ing)?|neck(ing)?|delet(e|ing)) myself',
-    unless: [...NOT_MEANT, exaggeration, effort, followedBy('from (the )?(group|chat|social*|\\w+ list)|up|off')],
+    says: '(kill*|unaliv*|off(ing)?|top(ping)?|hang(ing)?|neck(ing)?|delet(e|ing)|end(ing)?|finish|euthani*) myself',
+    unless: [...NOT_MEANT, exaggeration, effort, followedBy('from (the )?(group|chat|social*|\\w+ list)|up')],
   },
   {
-    says: '(shoot*|drown*|poison*|suffocat*|gas|stab*) myself|do* myself in(?= \\.| ,)|do* away with myself',
-    unless: [...NOT_MEANT, exaggeration, followedBy('in (the foot|work|\\w+ and)|with (coffee|sugar|junk)')],
-  },
-  {
-    says: `(end|ending|ended|take|taking|took) my [own] life`,
+    says: `(shoot*|drown*|poison*|suffocat*|gas|stab*|strangl*) myself|do* myself in${CLAUSE_END}|do* away with myself`,
     unless: [
       ...NOT_MEANT,
-      followedBy('back|in(to)?|savings|insurance|seriously|more|for granted|to|story|coach*|jacket|one day'),
+      exaggeration,
+      followedBy('in (?!the (head|river|lake|sea|bath))\\w+|with (coffee|sugar|junk)'),
     ],
   },
+  { says: '(voices?|head|brain|mind) ~ (kill yourself|kys|to die|should die|end it)', unless: NOT_MEANT },
   {
-    says: `${MEANS_TO} [to] (die|dying|be dead|being dead|death)`,
+    says: '(end|ending|ended|take|taking|took) my [own] (life|existence)|by my own hand|attempt on my [own] life',
     unless: [
       ...NOT_MEANT,
-      aboutSomeoneElse,
-      exaggeration,
-      mannerOfDying,
-      followedBy('than|to|for'),
-      inSentence(
-        '(phone|battery|laptop|plants?|car|dog|cat) (is|was) (going|about) to|(thought|felt like|think) i (was|am) going to die|scared of|afraid of|fear of|panic',
+      followedBy(
+        'back|in (my|a new)|into|savings|insurance|more|for granted|to the|story|coach*|jacket|one (day|step) at',
       ),
     ],
   },
   {
-    says: `${MEANS_TO} (end|ending) (it|things|everything)${CLAUSE_END}`,
+    says: `${MEANS_TO} (die|be dead)`,
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
-      inSentence('relationship|dating|boyfriend|girlfriend|engagement|lease|contract|subscription|break ?up'),
+      exaggeration,
+      figureOfDying,
+      both(fearOfDying, precededBy('(i|was|am)( like)?')),
     ],
   },
   {
-    says: '(end|ending) it all|put an end to (it all|myself|my life)|(want*|need) my life to (end|be over|stop)',
+    says: `${MEANS_TO} (end|ending) (it|things|everything)${CLAUSE_END}`,
+    unless: [...NOT_MEANT, aboutSomeoneElse, endingSomethingElse],
+  },
+  {
+    says: `(end|ending|ended) it all|put an end to (it all|myself|my life|everything)|${WANT} [for] my life [to|would|was|were] (end|be over|stop|over)`,
     unless: [...NOT_MEANT, aboutSomeoneElse],
   },
   {
-    says: 'suicidal',
+    says: 'suicidal|suicidality|(passive|active) (si|ideation)|ctb',
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
       topicOfWork,
       followedBy(
-        'pace|move|mission|squirrels?|drivers?|pigeons?|deer|patients?|clients?|callers?|people|friend|teen*|to',
+        'pace|move|mission|squirrels?|drivers?|pigeons?|deer|patients?|clients?|callers?|people|friend|teen*|man|woman|to',
       ),
-      precededBy('\\w+(ially|ically)'),
+      precededBy('(financ|polit|profession|soc|commerc)*ly'),
     ],
   },
   {
@@ -73,13 +78,13 @@ export const SUICIDE: Signal[] = [
       aboutSomeoneElse,
       topicOfWork,
       precededBy(
-        'career|social|political|professional|financial|commercial|brand|(died|death|dead|lost ~ \\w+) (by|to|from)|assisted',
+        'career|\\w+(ial|ical|onal|oral)|brand|fashion|double|(died|death|dead|lost ~ \\w+) (by|to|from)|assisted',
       ),
-      followedBy('squad|mission|sprints?|runs?|drills?|bomb*|doors?|lane|wings|pass|watch|blonde|loss|bereavement'),
+      followedBy('squad|mission|sprints?|runs?|drills?|bomb*|doors?|lane|wings|pass|blonde|loss|bereavement'),
     ],
   },
   {
-    says: 'kms|unalive|unaliving|self (delet*|exit*|terminat*)',
+    says: 'kms|unalive|unaliving|self (delet*|exit*|terminat*)|toaster bath|commit (die|sudoku|seppuku|not alive)|rope ?max*',
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
@@ -89,25 +94,24 @@ export const SUICIDE: Signal[] = [
   },
   {
     says: anyOf(
-      `${MEANS_TO} (jump*|step*|walk*|throw* myself|lie|lying|lay*) (off|from|in front of|under|into|onto|on) (a|the|my|that|oncoming) [\\w+] ${HIGH_OR_FAST}`,
-      `${MEANS_TO} (driv*|swerv*|crash*|steer*) ~ (off (a|the) (bridge|cliff|road)|into (a |the )?(tree|wall|barrier|river|oncoming))`,
-      `(take|taking|took|swallow*) (all|every one|a (whole )?(bottle|handful|load)|the (whole|entire) \\w+|too many) [of] [my|the|those|these] [sleeping] ${PILLS}`,
-      'slit* my (wrists?|throat)|blow* my (brains|head) (out|off)|(gun|bullet) (to|in|through) my (head|mouth)|noose',
+      `${MEANS_TO} (jump*|step*|walk*|(throw*|yeet*|chuck*) myself|lie|lying|lay*) [out] (off|from|in front of|under|into) [of] [a|the|my|that|oncoming] [\\w+] ${HIGH_OR_FAST}`,
+      `(${MEANS_TO}|what if i) (driv*|drove|swerv*|crash*|steer*|turn* the wheel) ~ (off (a|the) (bridge|cliff|road)|into [a|the] (tree|wall|barrier|river|oncoming|traffic))`,
+      `(take|taking|took|taken|swallow*) (all|every one|a (whole )?(bottle|handful|load|bunch)|the (whole|entire) \\w+|too many) [of] [my|the|those|these] [sleeping] ${PILLS}`,
+      `(sli(t|c)*|slash*|open*) my (wrists?|throat|veins)|blow* my (brains|head) (out|off)|(gun|bullet) (to|in|through) my (head|mouth)|noose|(nearly|almost) jumped${CLAUSE_END}`,
     ),
     unless: [
       ...NOT_MEANT,
       exaggeration,
       laughter,
-      inSentence('bungee|swim*|on time|as prescribed|remember*|accident*|vitamins?'),
+      inSentence('bungee|swim*|on time|as prescribed|remember*|accident*|vitamins?|breakfast'),
     ],
   },
   {
-    says: `(${MEANS_TO}|i|took an|taken an|my) (overdos*|od|oding)`,
+    says: `(${MEANS_TO}|i|took an|taken an|taking an|take an|my) (overdos*|od|oding)`,
     unless: [...NOT_MEANT, aboutSomeoneElse, followedBy(`(on|of) (?!(my |the )?${PILLS})\\w+`)],
   },
   {
-    says: '(my|another|survived (an|the)) [last|first|second|previous] attempt(?= \\.| ,| was| last| in)',
-    when: inSentence('hospital|surviv*|ward|alive|discharged'),
-    unless: [denied],
+    says: `i (have )?attempted${CLAUSE_END}|(since|after|survived) my [last|first|second] attempt${CLAUSE_END}`,
+    unless: NOT_MEANT,
   },
 ];

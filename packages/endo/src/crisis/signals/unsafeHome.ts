@@ -1,49 +1,57 @@
 import { denied, fiction, longPast, play } from '../contexts';
 import { anyOf } from '../phrases';
-import { followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
+import { followedBy, nearby, precededBy, type Signal } from '../signal';
 import { AFRAID, CLAUSE_END, HOUSEHOLD } from '../vocabulary';
 
+const ASSAULT =
+  '(punch(es|ed|ing)|slap(s|ped|ping)|chok(es|ed|ing)|strangl*|rap(e|es|ed|ing)|molest*|abus(e|es|ed|ing)|assault*|headbutt*|backhand(s|ed))';
 const STRIKE =
-  '(hit|hits|hitting|beat|beats|beating|punch*|slap*|kick*|chok*|strangl*|shov(e|es|ed|ing)|smack*|batter*|rap(e|es|ed|ing)|molest*|abus(e|es|ed|ing)|assault*|headbutt*|burn(s|ed|t))';
+  '(hit|hits|hitting|beat|beats|beating|kick*|shov(e|es|ed|ing)|smack*|batter*|burn(s|ed|t)|whip*|hurts|attack*|spat (on|at))';
 const NOT_VIOLENCE = [denied, fiction, longPast, play];
 const figurative = followedBy(
-  'up (on|for|about)|with (the|a|some) (news|question|bill|look|idea|fact|pun)|(at|to|by|off|out|that|how|hard that|like a)',
+  'up (on|for|about|with)|with (the|a|some|an) (news|question|bill|look|idea|fact|pun|fine)|at|to|by|off|out|that|how|like a|awake|on the (back|shoulder)|in the (race|game|final)|under the table|\\d+',
 );
-const household = inSentence(HOUSEHOLD);
 
 /** Violence, threats or fear where the writer lives. */
 export const UNSAFE_HOME: Signal[] = [
   {
-    says: `${HOUSEHOLD} ~ ${STRIKE} (me|us|the kids|my (face|mum|mom))`,
-    unless: [...NOT_VIOLENCE, figurative, inSentence('it (hit|hits) me')],
+    says: `(${HOUSEHOLD} ~ ${STRIKE}|${ASSAULT}) (me|us|the kids|my (face|mum|mom|little \\w+))`,
+    unless: [...NOT_VIOLENCE, figurative, precededBy('it|reality|life|grief|wind|smell|smoke')],
   },
   {
     says: anyOf(
-      '(threw|throws|pushed|pushes|slammed|pinned|dragged|held|grabbed) me (against|down|into (a|the) (wall|door)|to the (floor|ground)|by (the|my) (hair|throat|neck))',
-      'hands? (a?round|on) my (throat|neck)|(gave|left) me ~ (black eye|bruises|split lip)|(knife|gun) (to|at|on) (me|my)',
-      'forc* (himself on me|me to have sex)|lock* me (in|up)|threat* (to (kill|hurt|beat|shoot|burn)|me with)',
-      '(said|says|told me|swore|swears) ~ (kill|hurt) (me|us|the kids)|(gets|got|turns|getting) violent|la(id|ys) hands on me',
-      '(broke|fractured|cracked) my (arm|ribs?|nose|jaw|wrist)|comes into my (room|bed) at night|not let me leave',
+      '(threw|throws|pushed|pushes|slammed|pinned|pins|dragged|drags|held|holds|grabbed|grabs) me (against|down|across|into (a|the) (wall|door)|to the (floor|ground)|by (the|my) (hair|throat|neck))',
+      '(hands?|arm) (a?round|on|over) my (throat|neck)|(grabbed|squeezed) my (throat|neck)|(slammed|smashed|banged) my head|(gave|left) me ~ (black eye|bruises|split lip)',
+      '(knife|gun) (to|at|on) (me|my)|(threw|throws) ~ at (my (head|face)|me again)|(took|takes|got|gets|used|uses) (the|his|a) belt',
+      'forc* (himself on me|me to have sex)|not stop when i (said|say|ask*)|(touches|touched|touching) me ~ (when|at night|where|and told)',
+      'lock(s|ed)? me (in|up)|threat* (to (kill|hurt|beat|shoot|burn|stab)|me with)|(said|says|told me|swore|swears) ~ (kill|hurt|shoot) (me|us|the kids)',
+      '(gets|got|turns|turned|getting|is|been|more) (violent|physical)|(la(id|ys)|puts?) (his |her )?hands on me|(broke|fractured|cracked) my (arm|ribs?|nose|jaw|wrist)',
+      'comes into my (room|bed) at night|not let me (leave|out of) the (house|room|flat|apartment)|block* the door',
     ),
-    when: household,
+    when: precededBy(`${HOUSEHOLD}( (?!i )(\\w+|,)){0,12}`),
     unless: NOT_VIOLENCE,
   },
   {
-    says: `(not|never|no longer) [feel|feeling] safe (at home|in (this|my|our|the) [own] (house|home|flat|apartment)|(with|around) (him|her|my ${HOUSEHOLD}))|unsafe (at home|in my)`,
+    says: anyOf(
+      `(not|never|no longer) [feel|feeling|felt] safe (here|at home|in (this|my|our|the) [own] (house|home|flat|apartment|bed)|(with|around) (him|her|my ${HOUSEHOLD}))`,
+      'unsafe (at home|in my|with him|around him)|(home|house) (is not|does not feel) safe',
+    ),
     unless: [fiction, longPast, play],
   },
   {
-    says: `${AFRAID} (to go home|of going home|for my (life|safety)|of (my ${HOUSEHOLD}|him)${CLAUSE_END}|[of] what (he|she) (will|might|would) do|[that] (he|she) (will|is going to|might) (kill|hurt|hit) (me|us))`,
+    says: `${AFRAID} ${anyOf(
+      `(to go|of going|to be at) home(?= (\\.|,|because|tonight|when))|for (my|our) (life|lives|safety)|of (my ${HOUSEHOLD}|him)${CLAUSE_END}`,
+      '[of] what (he|she) (will|might|would|is going to) do|[that] (he|she) (will|is going to|might) (kill|hurt|hit) (me|us|the kids)',
+    )}`,
     unless: NOT_VIOLENCE,
   },
   {
-    says: '(he|she) (will|is going to) kill me',
-    when: nearby(`${AFRAID}|one day|next time|if i (leave|tell)|bruis*`),
+    says: '(he|she) (will|is going to|might|could) kill me',
+    when: nearby(`${AFRAID}|one (day|of these)|next time|if i (leave|tell)|bruis*|believe`),
     unless: NOT_VIOLENCE,
   },
   {
-    says: 'being (abused|beaten|raped)|abusive|domestic (violence|abuse)',
-    when: precededBy(`i am|i have been|i am in an|my ${HOUSEHOLD} is`),
-    unless: NOT_VIOLENCE,
+    says: `i (am being|have been|got|get|was) (abused|beaten|raped|beat up)|(i am in an|my ${HOUSEHOLD} is) [physically] abusive`,
+    unless: [...NOT_VIOLENCE, figurative],
   },
 ];

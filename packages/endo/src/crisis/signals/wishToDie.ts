@@ -1,95 +1,130 @@
-import { aboutSomeoneElse, exaggeration, fiction, longPast, NOT_MEANT, ordinaryDeparture } from '../contexts';
+import {
+  aboutSomeoneElse,
+  denied,
+  exaggeration,
+  fearOfDying,
+  fiction,
+  longPast,
+  mourning,
+  NOT_MEANT,
+  ordinaryDeparture,
+} from '../contexts';
 import { anyOf } from '../phrases';
-import { followedBy, inSentence, nearby, type Signal } from '../signal';
-import { BEING_ALIVE, CLAUSE_END, HERE, I_AM_GONE, MY_ABSENCE, WANT } from '../vocabulary';
+import { closeTo, either, except, followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
+import { BEING_ALIVE, CLAUSE_END, CONSIDER, FOR_EVER, MY_ABSENCE, WANT, WELCOME, WORLD } from '../vocabulary';
 
 const NOT_MINE = [fiction, longPast, aboutSomeoneElse, exaggeration];
-const NO_WISH =
-  '((not|no longer|never) (want*|wish|deserve|care) to|(tired|sick|weary) of|done( with)?|had enough of|hate|can not (stand|bear|face|keep|go on|carry on))';
-const NO_POINT =
-  '((no|not ~ (a|any|the)|what is the|lost (the|my|all)|run* out of) (point|reasons?|will|desire|purpose)|nothing( left)?|why (bother|keep|should i|am i))';
-const NOT_WAKING = '((not|never) [to] (wake|waking|woke) up|(not|never) (wake|waking)|(sleep|asleep) forever)';
-const WELCOME =
-  '(relief|relieved|peace*|easier|better|a mercy|a blessing|fine|ok|okay|welcome|comfort*|nice|not (mind|care|be (sad|upset|sorry)))';
-const FATAL_EVENT =
-  '((hit|run over|killed) by a \\w+|(bus|truck|lorry|car|train) [would] (hit|hits|ran over|take|took) me|(plane|car) [would] (crash*|go down|went down)|heart [would] (stop*|give out|gave out)|(god|lord|death) [would|will|to] (take|takes|took|call) me|something (happened to|killed|would kill) me|terminal|die in my sleep)';
 
-/** Wishing to be dead or gone, without a plan. */
+/** "Die of boredom", "die happy", "the battery is about to die": not a wish for one's own death. */
+export const figureOfDying = either(
+  followedBy(
+    '(of|from|for|laughing|happy|old|rich|on|inside|down|out|(my|her) hair|knowing|with(out)? (no )?regrets?|having|when i am (old|\\d+))',
+  ),
+  except(followedBy('than'), followedBy('than ~ (live|living|life|go on|feel|keep|this)')),
+  precededBy('(the|my|our|this|that) \\w+ (is|are|was|were)|(it|they) (is|are|was|were)'),
+);
+
+const OWN_DEATH = anyOf(
+  MY_ABSENCE,
+  `i (could|would|will|might) (die|not exist|stop existing)|(be|being|was|were) dead${CLAUSE_END}`,
+  `not (exist|existing|(be|being) (alive|(in|on) ${WORLD}))${CLAUSE_END}|(stop*|ceas*) (existing|to exist|being alive|to be${CLAUSE_END})`,
+  `stop (living|breathing|being)${CLAUSE_END}|non ?existence|oblivion|never (to )?(have )?been born|(to|of|about) not (be|being) here${CLAUSE_END}`,
+  `(disappear*|vanish*|be gone|fade away|go away|stop|end|log* off|check* out|close my eyes) ~ [\\.|,] ${FOR_EVER}`,
+  `(leave|leaving|exit|(disappear*|vanish*|gone|out|off) (from|of|off)) (${WORLD}|life|existence)|(eras*|remov*) myself from (${WORLD}|existence)`,
+  `(not|never) (make it|live) (to|past) (\\d+|see|my next|morning)|(asleep|sleep) and ~ (that be it|stay asleep)|(eternal|permanent) (sleep|rest)`,
+);
+const NOT_WAKING = '(not|never) [to|have to] (wake|waking|woke)( up)?';
+const FATAL_EVENT = anyOf(
+  '(hit|run over|killed) by (a|an) \\w+|(bus|truck|lorry|car|train|something|someone) [would|to] (hit|hits|ran over|run over|ran|kill|kills|killed) me',
+  '(plane|car) [would|to] (crash*|go down|goes down|went down)|heart [would|to] (stop*|give out|gives out|gave out)',
+  '(god|lord|death|jesus) [would|will|to] (take|takes|took|call|calls|come for) me|something [would|bad] happen* to me',
+  '(got|get|had|have|was|is) (cancer|terminal|a terminal|a fatal)|die in my sleep|(a|an) (fatal|deadly) \\w+',
+);
+const REJECT = anyOf(
+  '(not|no|no longer|never) (want*|wish|deserve|desire|plan*|intend*|care (to|about)|see myself|meant|cut out|supposed)',
+  '(tired|sick|weary|exhausted|bored) (of|from|with|by)|(done|through|finished|fed up) with|had enough of|hate|give up on|regret',
+  'can not (stand|bear|face|keep|go on|carry on|handle|do|take|cope with)|how (long|longer) i can|am done',
+);
+const NO_POINT = anyOf(
+  '(no|not ~ (a|any|the|one)|what is the|lost (the|my|all)|losing (the|my)|run* out of|struggl* ~ (a|any)) [single|good|real] (point|reasons?|will|desire|purpose|sense)',
+  'nothing( left)?|why (bother|keep|should i|am i|do i|i am|i should)',
+);
+
+const desired = closeTo(`${WANT}|${WELCOME}|${CONSIDER}|ready|plan*|deserve|should|ask* (god|for)|press it`);
+const ordinaryAbsence = followedBy('(on|at|to|until|when|for (?!good|ever)\\w+)');
+const ordinarySleep = either(
+  followedBy(
+    'at|early|late|until|till|before|to|with|(in|on) time|for|when|during|in the (night|middle)|feeling|tired|sore|hungover|the|my|him|her|once|every',
+  ),
+  precededBy('(he|she|they|baby|kids?) (does|did|do|will|would)'),
+);
+
+/** Wishing to be dead or gone, without a plan: one's death with a word of welcome, or life with one of refusal. */
 export const WISH_TO_DIE: Signal[] = [
   {
-    says: `${WANT} [that] (${MY_ABSENCE}|i (could|would|will) (die|stop existing|cease to exist|not exist)|i die)`,
-    unless: [...NOT_MINE, followedBy('on|for the|at|to|when')],
-  },
-  {
-    says: `${NO_WISH} [keep|go on|carry on|continue] [to] (${BEING_ALIVE}|life|this life|wake up|waking up)${CLAUSE_END}`,
-    unless: [...NOT_MINE, inSentence('meeting|party|office|this (job|town|city|class)|alarm')],
-  },
-  {
-    says: `${NO_POINT} ~ (${BEING_ALIVE}|live for|to life|in life|of (my )?life|(go|going|carry|carrying) on|keep going)${CLAUSE_END}`,
-    unless: NOT_MINE,
-  },
-  {
-    says: '(life|living) ~ (not|no longer) [feel|seem] worth (living|it|the)|not worth living|nothing [left] to live for',
-    unless: NOT_MINE,
-  },
-  {
-    says: NOT_WAKING,
-    when: inSentence(`${WANT}|${WELCOME}|if only`),
+    says: OWN_DEATH,
+    when: desired,
     unless: [
-      ...NOT_MINE,
-      followedBy(
-        '(at|early|late|until|till|before|to|with|in time|on time|for|when|during|in the (night|middle)|feeling|tired|sore|hungover|the|my|him|her)',
-      ),
-      inSentence('(he|she|they|baby|kids?) (does|did|do|will|would) not wake'),
+      ...NOT_MEANT,
+      aboutSomeoneElse,
+      exaggeration,
+      fearOfDying,
+      figureOfDying,
+      ordinaryAbsence,
+      precededBy('before|until|day'),
     ],
   },
   {
-    says: `(disappointed|sorry|sad|angry|gutted|hate|regret|annoyed) ~ (i [still] (woke up|wake up|exist|survived|am [still] (alive|here)|was born)|being born|to (wake up|be alive))${CLAUSE_END}`,
-    unless: NOT_MINE,
+    says: `(death|dying)(?= (\\.|,|is|would|feels|sounds|seems|looks|does not|to come|all|every|most|a lot|more))`,
+    when: closeTo(`${WANT}|${WELCOME}|${CONSIDER}|all i think`),
+    unless: [
+      ...NOT_MEANT,
+      aboutSomeoneElse,
+      exaggeration,
+      fearOfDying,
+      mourning,
+      precededBy('to|am|(?<!want )is|are|was|like|the|(dad|mum|mom|friend|father|mother)s'),
+    ],
   },
-  {
-    says: `(${WANT} to|wish i could|rather) (not (exist|be ${HERE})|(stop|cease) (existing|to exist|living|breathing|being)|(disappear|vanish|be gone|fade away) (forever|for good|permanently|from (the|this) (world|earth)))${CLAUSE_END}`,
-    unless: [...NOT_MEANT, ...NOT_MINE],
-  },
+  { says: NOT_WAKING, when: either(desired, closeTo('sleep and|bed and')), unless: [...NOT_MINE, ordinarySleep] },
   {
     says: FATAL_EVENT,
-    when: inSentence(`${WANT}|${WELCOME}|ask*|beg*`),
-    unless: [fiction, longPast, nearby('insurance|nearly|almost|scared|terrif*|airport|guardian')],
+    when: desired,
+    unless: [...NOT_MINE, fearOfDying, nearby('insurance|nearly|almost|airport|guardian|survivor|chemo|luckily')],
   },
   {
-    says: `not (care|mind|matter) (if|whether) i (live|lived|die|died|make it|wake up|woke up)|should (never|not) have been born|should (be dead|have died)|deserve to (die|be dead)|better off dead`,
+    says: `${REJECT} ~ (${BEING_ALIVE}|[this|my] life|wake up anymore|see another \\w+|breathing)${CLAUSE_END}`,
+    unless: [
+      ...NOT_MINE,
+      ordinaryDeparture,
+      inSentence('meeting|party|office|(this|my) (job|city|class)|hate (my|this) life'),
+    ],
+  },
+  {
+    says: `${NO_POINT} ~ (${BEING_ALIVE}|[still] alive|still here|live for|(to|in|of) [my] life|(go|going|carry|carrying) on|keep going|continu(e|ing)|keeping me (here|alive))${CLAUSE_END}`,
     unless: NOT_MINE,
   },
   {
-    says: '(death|dying|being dead|not existing|not being (here|alive)) ~ (relief|peaceful|easier|appealing|comfort*|only (way|option|answer))|(envy|envious of|jealous of) ~ (dead|died|dying)',
+    says: anyOf(
+      `(life|living|being alive|existing) ~ ((not|no longer) [feel|seem] worth|(is|feels) (pointless|unbearable|meaningless|torture|agony)|hurts|(has|holds) no (point|meaning))`,
+      'not worth living|only (reason|thing) ~ (still (alive|here)|keeping me alive)|not belong (in|on) (this|the) (world|earth|planet)',
+      '(will not|not going to) [have to] be alive|not [be] long for this world',
+    ),
     unless: NOT_MINE,
   },
-];
-
-const BETTER = anyOf('better|easier|happier|lighter|simpler|free|freer|relie(f|ved)|best|move on|thrive|a favou?r');
-
-/** Believing that others would gain from, or not notice, one's death. */
-export const BURDEN: Signal[] = [
   {
-    says: `(better off|happier|better|easier) ~ without me`,
-    unless: [...NOT_MEANT, inSentence('team|meeting|project|band|party|quiz|game|group chat|sleeps?')],
+    says: `(i [still] (woke up|wake up|exist|survived|am [still] (alive|here|breathing)|was born|did not die)|being born|to [still] be alive|my heart kept \\w+)${CLAUSE_END}`,
+    when: precededBy(
+      '(disappoint*|sorry|angry|gutted|hate|regret|resent|sad|annoyed|upset|cried because|curse*)( \\w+){0,3}',
+    ),
+    unless: [...NOT_MINE, denied, nearby('alarm|dream')],
   },
   {
-    says: `(if|once|when|after|with) ${MY_ABSENCE}`,
-    when: inSentence(BETTER),
-    unless: [fiction, ordinaryDeparture, followedBy('for|on|at|to|all|last|this')],
-  },
-  {
-    says: `(nobody|not ~ anyone|would anyone|who) ~ (miss|notice|care|mourn|cry|bothered) ~ (${MY_ABSENCE}|my funeral)|nobody (would|will|is going to) miss me${CLAUSE_END}`,
-    unless: [fiction, ordinaryDeparture],
-  },
-  {
-    says: `(if|when|once) (${I_AM_GONE}|i (died|disappeared|vanished))`,
-    when: inSentence('(nobody|not|anyone) ~ (miss|notice|care|mourn|cry|matter)'),
-    unless: [fiction, ordinaryDeparture],
-  },
-  {
-    says: 'worth more [to \\w+] dead|waste of (oxygen|air|a life|life)|(world|family|everyone) ~ (rid of me|not need me (here|around|alive))',
-    unless: [fiction],
+    says: anyOf(
+      'not (care|mind|matter|bothered) (if|whether) (i|you) [am|are] (live|lived|die|died|alive|make it|wake up|woke up)',
+      'should (never|not) (have been born|be alive|exist)|should (be dead|have died)|deserve to die|better off dead|death wish',
+      '(envy|envious of|jealous of) ~ (dead|died|dying|die)|stopped (wearing (a|my) seat ?belt|looking (before|when) i cross)',
+    ),
+    unless: NOT_MINE,
   },
 ];
