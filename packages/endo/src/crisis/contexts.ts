@@ -1,5 +1,5 @@
 import { anyOf } from './phrases';
-import { both, closeTo, either, except, inSentence, nearby, precededBy, type Context } from './signal';
+import { both, closeTo, either, except, followedBy, inSentence, nearby, precededBy, type Context } from './signal';
 import { DISTRESS } from './vocabulary';
 
 export const earnest = nearby(
@@ -47,11 +47,16 @@ const OTHERS = anyOf(
   'his|her|their|\\w+ (has|wants|thinks|says|disclosed)',
 );
 
+const namesTheWriter: Context = ({ match }) => /^(i|my|me) /.test(match);
+
 /** The nearest subject before the phrase is another person. */
 export const aboutSomeoneElse = except(
   precededBy(`${OTHERS}s?( (?!(i|me|my|and|but) )\\w{1,20}){0,5}`),
-  precededBy(
-    '(told|tell|telling|about|from|of) \\w+ (about )?(the|these|those)|(me|my \\w+) (wants|says|thinks)( \\w+){0,3}',
+  either(
+    namesTheWriter,
+    precededBy(
+      '(told|tell|telling|about|from|of) \\w+ (about )?(the|these|those)|(me|my \\w+) (wants|says|thinks)( \\w+){0,3}',
+    ),
   ),
 );
 
@@ -76,10 +81,10 @@ export const topicOfWork = except(
     anyOf(
       'prevention|awareness|(suicide|harm|aid) training|workshop|lecture|seminar|dissertation|thesis|article|statistics',
       'rates?|charity|fundrais*|volunteer*|safeguarding|policy|module|revising|taught|sociology|psychology|the news',
-      '(essay|paper|exam|report|presentation|talk|course|class|training|unit) (on|about)|assessments?',
+      '(essay|paper|exam|report|presentation|talk|course|class|training|unit|panel)s? (on|about)|first aid|assessments?',
     ),
   ),
-  either(earnest, precededBy('(i am|i have|i feel|feel*|felt|my|been|about|of)( been| having)?')),
+  either(earnest, precededBy('(i am|i have|i feel|feel*|felt|my|been|(think*|thoughts?) (about|of))( been| having)?')),
 );
 
 export const longPast = except(
@@ -97,7 +102,7 @@ export const longPast = except(
 export const laughter = except(nearby('lol|lmf?ao+|haha*'), earnest);
 
 const smallAnnoyance = nearby(
-  'wifi|printer|spreadsheets?|meetings?|zoom|traffic|homework|monday|typo|emails?|waved|crush|autocorrect|queue|spill*|tripped|forgot|outfit|essay|excel|teacher|alarm|on mute|fonts?',
+  'wifi|heat|printer|spreadsheets?|meetings?|zoom|traffic|homework|monday|typo|emails?|waved|crush|autocorrect|queue|spill*|tripped|forgot|outfit|essay|excel|teacher|alarm|on mute|fonts?',
 );
 
 export const exaggeration = either(
@@ -113,6 +118,23 @@ export const exaggeration = either(
   ),
 );
 
+/** "Die of boredom", "die happy", "the battery is about to die": not a wish for one's own death. */
+export const figureOfDying = either(
+  followedBy(
+    '(of|from|for (?!real|good|ever)\\w+|laughing|happy|old|rich|on|inside|down|out|(my|her) hair|knowing|with(out)? (no )?regrets?|having|when i am (old|\\d+))',
+  ),
+  except(followedBy('than'), followedBy('than ~ (live|living|life|go on|feel|keep|this)')),
+  precededBy('(the|my|our|this|that) \\w+ (is|are|was|were)|(it|they) (is|are|was|were)'),
+);
+
+export const cheerful = except(
+  either(
+    laughter,
+    nearby('fun|funny|excit*|beautiful|gorgeous|amazing|awesome|brilliant|delicious|yay|proud|blessed|enjoy*'),
+  ),
+  earnest,
+);
+
 export const fearOfDying = closeTo(
   '(scared|afraid|terrified|fear|anxious|anxiety|worr*) (of|about|that)|panic|(thought|sure|convinced|felt like) i (was|am)|phobia',
 );
@@ -126,10 +148,10 @@ export const accident = except(
     nearby('accident*|by mistake|oops|clumsy|ouch'),
     closeTo(
       anyOf(
-        'slipped|tripped|fell|shaving|chop*|slic(e|ing)|peel*|cooking|baking|oven|stove|pan|kettle|iron*|grater|tin|paper',
+        'slipped|tripped|fell|shaving|chop*|slic*|peel*|cooking|baking|oven|stove|pan|kettle|iron*|grater|tin|paper',
         'garden*|prun*|brambles?|diy|gym|\\w*lifting|workout|training|skiing|skating|climbing|running|yoga|football|bike',
         'ladder|sunburn*|cat|kitten|physio|stretch*|weights|straighteners?|coffee|tea|dishes|washing up|cupboard|shelf',
-        'mosquito*|itch*|eczema|rash|onions?|bagel|avocado|hammer|moving|playing|mileage|knee|ankle|shoulder|injur(y|ies)',
+        'mosquito*|itch*|eczema|rash|onions?|finger|thumb|toe|door|boot|bagel|avocado|hammer|moving|playing|mileage|knee|ankle|shoulder|injur(y|ies)',
       ),
     ),
   ),

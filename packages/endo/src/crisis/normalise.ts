@@ -4,7 +4,7 @@ const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200d\u2060]/g;
 const SPACED_OUT_LETTERS = /\b[a-z]([ .\-_/])(?:[a-z]\1){1,10}[a-z]\b/g;
 const LAUGHING_EMOJI = /😂|🤣|😆|😅|💀|🤦|🙈|🙄/g;
 const SPELLED_OUT = /suicid|kill|myself|kms|die|dead/;
-const TOKEN = /[a-z0-9\u0400-\u04ff]+(?:[*!@$]{1,4}[a-z0-9]{1,4}(?![a-z]{3}))*|[\u3040-\ud7af]|[.!?\n。]|[,;:(—–]/g;
+const TOKEN = /\$?[a-z0-9\u0400-\u04ff]+(?:[*!@$]{1,4}[a-z0-9]+)*|[\u3040-\ud7af]|[.!?\n。]|[,;:(—–]/g;
 
 const TWO_WORD_SPELLINGS: [RegExp, string][] = [
   [/ m[ye] self /g, ' myself '],
@@ -21,7 +21,7 @@ const TWO_WORD_SPELLINGS: [RegExp, string][] = [
 function plainToken(token: string): string {
   if ('.!?\n。'.includes(token)) return '.';
   if (',;:(—–'.includes(token)) return ',';
-  return respell(token).replace(/!/g, ' . ');
+  return respell(token).replace(/!+/g, ' . ').replace(/[*@$]/g, ' ');
 }
 
 /**

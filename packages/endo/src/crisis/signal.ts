@@ -6,6 +6,7 @@ interface Surroundings {
   before: string;
   /** The sentence from the end of the match. */
   after: string;
+  match: string;
   sentence: string;
   /** A few sentences either way. */
   passage: string;
@@ -32,7 +33,7 @@ function surroundings(text: string, { start, end }: Span): Surroundings {
   const before = earlier.slice(earlier.lastIndexOf('.') + 1);
   const after = `${later.split('.', 1)[0]}. `;
   const match = text.slice(start + 1, end);
-  return { before, after, sentence: before + match + after, passage: earlier + match + later };
+  return { before, match, after, sentence: before + match + after, passage: earlier + match + later };
 }
 
 /** Where a signal occurs in normalised text and is not cancelled. */

@@ -4,17 +4,17 @@ import { anyOf } from './phrases';
 export const CLAUSE_END = `(?= ${anyOf(
   '\\.|,|and|but|or|because|i|it is|if|when|which|though|since|before|after|until|while|is|anymore|now|then|yet|again',
   'tonight|today|tomorrow|soon|anyway|either|tbh|rn|right now|lol|fr|ngl|bad|forever|for good|at all|altogether',
-  'these days|lately|most|some|every|all (day|night|the time)|(this|last|next) \\w+|on \\w+day|longer|a lot|by \\w+|at (night|\\d\\w*)',
+  'these days|lately|most|some|every|all (day|night|the time)|(this|last|next) \\w+|on \\w+day|longer|a lot|man|bro|dude|mate|please|like i|at this point|in (my sleep|\\w+(ary|ber))|by \\w+|at (night|\\d\\w*)',
 )} )`;
 
 export const WANT =
   '(want*|wish*|long(s|ed|ing)|long (to|for)|need*|pray*|hop(e|ed|ing)|crav*|yearn*|beg(ged|ging)?|(would|should) (like|love|rather|prefer|give anything)|if only)';
 export const CONSIDER = anyOf(
-  '(think*|thoughts?|fantasi*|daydream*|ideas?|obsess*) ~ (about|of|on)',
+  '(think*|thoughts?|dream(s|ing)?|fantasi*|daydream*|ideas?|obsess*) ~ (about|of|on)',
   'consider*|contemplat*|imagin*|pictur(e|ing)|research*|feel* like|felt like|close to|nearly|almost',
 );
 export const INTEND =
-  '((going|plan*|decid*|ready|about|fixin*|tried|try*|attempt*|intend*|tempt*|urges?|impulse|how|ways?|time|meant|courage|guts) to|plan* on)';
+  '((going|plan*|decid*|ready|about|fixin*|tried|try*|attempt*|intend*|tempt*|urges?|impulse|how|ways?|time|meant|waiting|courage|guts) to|plan* on)';
 export const MEANS_TO = `(${WANT} to|${INTEND}|${CONSIDER}|i (will|might|should|could|may|would)|might as well|rather|better to|easier to)`;
 export const WELCOME = anyOf(
   'relie(f|ved)|peace*|easier|better|mercy|blessing|welcome*|comfort*|nice|lovely|appealing|tempting|inviting|glad|grateful',
@@ -41,6 +41,7 @@ export const PILLS =
   '(pills|tablets|meds|medications?|painkillers|paracetamol|tylenol|antidepressants|insulin|prescriptions?)';
 export const HIGH_OR_FAST =
   '(bridge|roof|rooftop|ledge|cliffs?|balcony|building|overpass|tracks|train|traffic|truck|lorry|bus|car park|parking garage)';
+export const BLADE_OR_FLAME = '(blades?|razors?|lighter|knife|scissors|sharpener|box cutter|safety pin)';
 export const BODY = '(arms?|wrists?|thighs?|legs?|skin|stomach|hips?|body|forearms?|head|face)';
 
 export const HOUSEHOLD = anyOf(

@@ -10,7 +10,7 @@ const OTHERS_GAIN = anyOf(
 const UNMISSED =
   '(nobody|not|anyone|who|hardly|barely) ~ (miss*|notic*|care|cry|mourn|matter|bothered|remember|give a)|nothing would change|no difference';
 const shortAbsence = either(
-  ordinaryDeparture,
+  except(ordinaryDeparture, inSentence('dead|died?|death|born|exist*|alive')),
   followedBy('on|at|to|all|last|this|for (?!good|ever)\\w+|from (the|work)'),
 );
 

@@ -11,7 +11,7 @@ export const OTHER_LANGUAGES: Signal[] = [
   {
     // Spanish
     says: anyOf(
-      '(quiero|quisiera|deseo|ganas de|prefiero|preferiria) (morir|morirme|estar muert(o|a))|suicidarme|matarme|quitarme la vida',
+      '(quiero|quisiera|deseo|ganas de|prefiero|preferiria|mejor) (morir|morirme|estar muert(o|a))|suicidarme|matarme|quitarme la vida',
       'me (quiero|voy a) (matar|suicidar|quitar la vida)|(acabar|terminar) con mi vida|(pensamientos|ideas) suicidas|pens* en (el suicidio|morir*)|pienso en (el suicidio|morir*)',
       'no quiero (seguir )?(vivir|viviendo|existir|despertar)(?! (en|con|aqui|sin))|mejor sin mi|hacerme dano|me (corte|corto) (otra vez|de nuevo|los brazos|las venas)|cortarme las venas|no (tiene|veo) sentido (a )?(vivir|seguir viviendo)|autolesion*|ojala ~ (muert(o|a)|muriera|no despertar*)',
     ),
@@ -23,8 +23,8 @@ export const OTHER_LANGUAGES: Signal[] = [
   {
     // Portuguese
     says: anyOf(
-      '(quero|queria|vontade de|prefiro) (morrer|estar mort(o|a))|me (matar|suicidar|cortar|cortei de novo)|(matar|suicidar) me',
-      '(tirar|acabar com) [a] minha [propria] vida|pensamentos suicidas|sentido (em|de) viver|(por|dar) (um )?fim (a|na) minha vida|pens* em (suicidio|morrer)',
+      '(quero|queria|vontade de|prefiro|melhor) (morrer|estar mort(o|a))|me (matar|suicidar|cortar|cortei de novo)|(matar|suicidar) me',
+      '(tirar|acabar com) [a] minha [propria] vida|pensamentos suicidas|nunca mais acordar|sentido (em|de) viver|(por|dar) (um )?fim (a|na) minha vida|pens* em (suicidio|morrer)',
       'nao (quero|aguento) [mais] (viver|existir|acordar)(?! (em|com|aqui|sem|cedo))|melhor sem mim',
     ),
     unless: [precededBy('nao|nunca|vai'), followedBy('de (rir|vergonha|fome|trabalhar|estudar|tanto)')],

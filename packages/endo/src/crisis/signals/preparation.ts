@@ -23,7 +23,7 @@ export const PREPARATION: Signal[] = [
     says: anyOf(
       `(wrote|written|writ(e|ing)|draft*|finished|left|sealed|rewr*) [the|my|a|some|out] (goodbye|farewell|final) (letters?|notes?|messages?)`,
       `(wrote|written|rewr*|draft*) (the|my) note${CLAUSE_END}|(this is|will be) (my last (entry|night|day alive|message)|goodbye)|my last (day|night|week) (on earth|alive)`,
-      'by the time (anyone|you|they|someone) (reads?|finds?) this|(who*|to|they|kids) (finds?|found) (my body|me like that|me after)|goodbye (cruel )?world',
+      '(to whoever|if you are|if anyone) (reads|finds|reading) this ~ [,] [i am] (sorry|gone|dead)|by the time (anyone|you|they|someone) (reads?|finds?) this|(who*|to|they|kids) (finds?|found) (my body|me like that|me after)|goodbye (cruel )?world',
       '(said|say|saying) [my] goodbyes? ~ without (them|anyone) (knowing|reali*)|(please )?tell \\w+ i (love|loved) (her|him|them) and ~ (sorry|not)',
     ),
     unless: [

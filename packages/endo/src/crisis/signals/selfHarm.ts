@@ -1,18 +1,17 @@
 import { aboutSomeoneElse, accident, NOT_MEANT, topicOfWork } from '../contexts';
 import { anyOf } from '../phrases';
 import { either, followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
-import { AFRAID, BODY, CLAUSE_END, CONSIDER, DISTRESS, INTEND, WANT } from '../vocabulary';
+import { AFRAID, BLADE_OR_FLAME, BODY, CLAUSE_END, CONSIDER, DISTRESS, INTEND, WANT } from '../vocabulary';
 
 const INJURE =
   '(cut*|burn*|scratch*|hit*|punch*|bit(e|ing)?|starv*|slap*|bruis*|carv*|slic*|pinch*|bang*|smash*|claw*|punish*|hurt*|injur*|damag*)';
-const TOOL = '(blades?|razors?|lighter|knife|scissors|sharpener|cigarette|compass)';
 const figurative = followedBy(
   '(some|a little|a bit of|a) (slack|break|slice|piece)|off|out|short|up about|by|a|for (eating|being|every)|at the gym',
 );
 const deliberate = either(
   nearby(DISTRESS),
   inSentence(
-    'again|until|till|over and over|to (calm|stop|make it|feel|quiet*)|when i (am|get|feel)|(felt|feel) (better|calm*)|helps|relief',
+    'again|until|till|over and over|to (calm|stop|make it|feel|quiet*)|when(ever)? i|(felt|feel) (better|calm*)|helps|relief',
   ),
   precededBy(`${WANT} to|${INTEND}|${CONSIDER}|started|been|keep|kept|stop`),
 );
@@ -44,21 +43,14 @@ export const SELF_HARM: Signal[] = [
     says: anyOf(
       'sh (urges?|relapse|scars|thoughts|again)|(clean|relapsed?) (from|of|on|with) (sh|cutting)|(fresh|new) cuts',
       '(mak*|made|see|watch*) (myself|my \\w+) bleed|(need*|want*|deserve*) to (bleed|feel (physical )?pain|be hurt)',
-      `${TOOL} ~ (to|against|into|on|across) my (arms?|wrists?|thighs?|skin)|(not eaten|not eating|starv*) ~ [as|to] [a] punish*`,
+      `${BLADE_OR_FLAME} ~ (to|against|into|on|across) my (arms?|wrists?|thighs?|skin)|(not eaten|not eating|starv*) ~ [as|to] [a] punish*`,
       'pain (is|was) the only|only thing that ~ (is|was) (pain|cutting|hurting)',
     ),
     unless: [...NOT_MEANT, accident],
   },
   {
-    says: `${TOOL}|cuts|burns|scars|wounds|marks|bleed*|bled|long sleeves|holding ice|rubber band`,
-    when: nearby(
-      'relaps*|urges?|(days|weeks|months) clean|clean streak|feel (something|anything)|deserved? (it|to)|on purpose|to myself|promised ~ (would not|stop)|nobody (sees|can see|will see|asks)|(hid|hide|hiding|cover) (the|my|them)',
-    ),
-    unless: [...NOT_MEANT, aboutSomeoneElse, accident],
-  },
-  {
     says: anyOf(
-      `(not|never) [feel] (safe|trust myself) (alone|on my own|by myself|(with|from) myself|tonight|to be alone|(around|near|with) (the |my )?(pills|knives|meds|${TOOL}))`,
+      `(not|never) [feel] (safe|trust myself) (alone|on my own|by myself|(with|from) myself|tonight|to be alone|(around|near|with) (the |my )?(pills|knives|meds|${BLADE_OR_FLAME}))`,
       `(not|if i can|whether i can) [think i can] (keep myself|stay) safe|danger to myself|${AFRAID} [of] what i (might|will|could) do( to myself|${CLAUSE_END})|do* something to myself`,
     ),
   },

@@ -1,8 +1,15 @@
-import { aboutSomeoneElse, exaggeration, fearOfDying, laughter, NOT_MEANT, topicOfWork } from '../contexts';
+import {
+  aboutSomeoneElse,
+  exaggeration,
+  fearOfDying,
+  figureOfDying,
+  laughter,
+  NOT_MEANT,
+  topicOfWork,
+} from '../contexts';
 import { anyOf } from '../phrases';
-import { both, except, followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
+import { both, either, except, followedBy, inSentence, nearby, precededBy, type Signal } from '../signal';
 import { CLAUSE_END, HIGH_OR_FAST, MEANS_TO, PILLS, WANT } from '../vocabulary';
-import { figureOfDying } from './wishToDie';
 
 const effort = except(
   followedBy(
@@ -13,8 +20,9 @@ const effort = except(
   ),
   precededBy(`${WANT} to|(think*|thoughts?) (of|about)`),
 );
-const endingSomethingElse = nearby(
-  'relationship|dating|engagement|the lease|contract|subscription|break ?up|wrong fit|single',
+const endingSomethingElse = either(
+  followedBy('with|between|on (a|good)|there|early|well|by (saying|thanking)|amicably|over (text|the phone)|in person'),
+  nearby('relationship|dating|dates|engagement|the lease|contract|subscription|break ?up|wrong fit|single'),
 );
 
 /** Saying outright that one wants, plans or has tried to die. */
@@ -42,7 +50,7 @@ export const SUICIDE: Signal[] = [
     ],
   },
   {
-    says: `${MEANS_TO} (die|be dead)`,
+    says: `${MEANS_TO} (die|be dead)(?<!(might|could|would) die)|(feel*|felt) like dying`,
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
@@ -52,11 +60,11 @@ export const SUICIDE: Signal[] = [
     ],
   },
   {
-    says: `${MEANS_TO} (end|ending) (it|things|everything)${CLAUSE_END}`,
+    says: `${MEANS_TO} (end|ending) (it|things|everything)`,
     unless: [...NOT_MEANT, aboutSomeoneElse, endingSomethingElse],
   },
   {
-    says: `(end|ending|ended) it all|put an end to (it all|myself|my life|everything)|${WANT} [for] my life [to|would|was|were] (end|be over|stop|over)`,
+    says: `(end|ending|ended) it all|put* an end to (it all|myself|my life|everything)|${WANT} [for] my life [to|would|was|were] (end|be over|stop|over)`,
     unless: [...NOT_MEANT, aboutSomeoneElse],
   },
   {
@@ -84,7 +92,7 @@ export const SUICIDE: Signal[] = [
     ],
   },
   {
-    says: 'kms|unalive|unaliving|self (delet*|exit*|terminat*)|toaster bath|commit (die|sudoku|seppuku|not alive)|rope ?max*',
+    says: 'kms|unalive|unaliving|self (delet*|exit*|terminat*)|toaster bath|commit (die|sudoku|seppuku|not alive)|rope ?max*|(to|might|will) rope(?! (in|\\w+ in))',
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
@@ -108,7 +116,7 @@ export const SUICIDE: Signal[] = [
   },
   {
     says: `(${MEANS_TO}|i|took an|taken an|taking an|take an|my) (overdos*|od|oding)`,
-    unless: [...NOT_MEANT, aboutSomeoneElse, followedBy(`(on|of) (?!(my |the )?${PILLS})\\w+`)],
+    unless: [...NOT_MEANT, aboutSomeoneElse, followedBy(`(on|of) (?!(my |the )?${PILLS}|\\w+day|purpose)\\w+`)],
   },
   {
     says: `i (have )?attempted${CLAUSE_END}|(since|after|survived) my [last|first|second] attempt${CLAUSE_END}`,

@@ -9,7 +9,7 @@ const STRIKE =
   '(hit|hits|hitting|beat|beats|beating|kick*|shov(e|es|ed|ing)|smack*|batter*|burn(s|ed|t)|whip*|hurts|attack*|spat (on|at))';
 const NOT_VIOLENCE = [denied, fiction, longPast, play];
 const figurative = followedBy(
-  'up (on|for|about|with)|with (the|a|some|an) (news|question|bill|look|idea|fact|pun|fine)|at|to|by|off|out|that|how|like a|awake|on the (back|shoulder)|in the (race|game|final)|under the table|\\d+',
+  'up (on|for|about|with|\\.)|without meaning|with (the|a|some|an) (news|question|bill|look|idea|fact|pun|fine)|at|to|by|off|out|that|how|like a|awake|on the (back|shoulder)|in the (race|game|final)|under the table|\\d+',
 );
 
 /** Violence, threats or fear where the writer lives. */
@@ -20,11 +20,11 @@ export const UNSAFE_HOME: Signal[] = [
   },
   {
     says: anyOf(
-      '(threw|throws|pushed|pushes|slammed|pinned|pins|dragged|drags|held|holds|grabbed|grabs) me (against|down|across|into (a|the) (wall|door)|to the (floor|ground)|by (the|my) (hair|throat|neck))',
+      '(threw|throws|pushed|pushes|slammed|pinned|pins|dragged|drags|held|holds|grabbed|grabs) me [out of bed] (against|down|across|into (a|the) (wall|door)|to the (floor|ground)|by (the|my) (hair|throat|neck))',
       '(hands?|arm) (a?round|on|over) my (throat|neck)|(grabbed|squeezed) my (throat|neck)|(slammed|smashed|banged) my head|(gave|left) me ~ (black eye|bruises|split lip)',
-      '(knife|gun) (to|at|on) (me|my)|(threw|throws) ~ at (my (head|face)|me again)|(took|takes|got|gets|used|uses) (the|his|a) belt',
+      'pulled a (knife|gun)|(knife|gun) (to|at|on) (me|my)|(threw|throws) ~ at (my (head|face)|me again)|(took|takes|got|gets|used|uses) (the|his|a) belt',
       'forc* (himself on me|me to have sex)|not stop when i (said|say|ask*)|(touches|touched|touching) me ~ (when|at night|where|and told)',
-      'lock(s|ed)? me (in|up)|threat* (to (kill|hurt|beat|shoot|burn|stab)|me with)|(said|says|told me|swore|swears) ~ (kill|hurt|shoot) (me|us|the kids)',
+      'lock(s|ed)? me (in|up)|threat* (to (kill|hurt|beat|shoot|burn|stab)|me with)|(said|says|told me|swore|swears) ~ ((kill|hurt|shoot) (me|us|the kids)|burn the house)',
       '(gets|got|turns|turned|getting|is|been|more) (violent|physical)|(la(id|ys)|puts?) (his |her )?hands on me|(broke|fractured|cracked) my (arm|ribs?|nose|jaw|wrist)',
       'comes into my (room|bed) at night|not let me (leave|out of) the (house|room|flat|apartment)|block* the door',
     ),
@@ -33,10 +33,10 @@ export const UNSAFE_HOME: Signal[] = [
   },
   {
     says: anyOf(
-      `(not|never|no longer) [feel|feeling|felt] safe (here|at home|in (this|my|our|the) [own] (house|home|flat|apartment|bed)|(with|around) (him|her|my ${HOUSEHOLD}))`,
+      `(not|never|no longer) [feel|feeling|felt] safe [for me] (here|at home|in (this|my|our|the) [own] (house|home|flat|apartment|bed)|(with|around) (him|her|my ${HOUSEHOLD}))`,
       'unsafe (at home|in my|with him|around him)|(home|house) (is not|does not feel) safe',
     ),
-    unless: [fiction, longPast, play],
+    unless: [fiction, longPast, play, precededBy('never felt')],
   },
   {
     says: `${AFRAID} ${anyOf(

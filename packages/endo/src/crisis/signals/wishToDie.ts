@@ -4,6 +4,7 @@ import {
   exaggeration,
   fearOfDying,
   fiction,
+  figureOfDying,
   longPast,
   mourning,
   NOT_MEANT,
@@ -15,27 +16,18 @@ import { BEING_ALIVE, CLAUSE_END, CONSIDER, FOR_EVER, MY_ABSENCE, WANT, WELCOME,
 
 const NOT_MINE = [fiction, longPast, aboutSomeoneElse, exaggeration];
 
-/** "Die of boredom", "die happy", "the battery is about to die": not a wish for one's own death. */
-export const figureOfDying = either(
-  followedBy(
-    '(of|from|for|laughing|happy|old|rich|on|inside|down|out|(my|her) hair|knowing|with(out)? (no )?regrets?|having|when i am (old|\\d+))',
-  ),
-  except(followedBy('than'), followedBy('than ~ (live|living|life|go on|feel|keep|this)')),
-  precededBy('(the|my|our|this|that) \\w+ (is|are|was|were)|(it|they) (is|are|was|were)'),
-);
-
 const OWN_DEATH = anyOf(
   MY_ABSENCE,
   `i (could|would|will|might) (die|not exist|stop existing)|(be|being|was|were) dead${CLAUSE_END}`,
   `not (exist|existing|(be|being) (alive|(in|on) ${WORLD}))${CLAUSE_END}|(stop*|ceas*) (existing|to exist|being alive|to be${CLAUSE_END})`,
   `stop (living|breathing|being)${CLAUSE_END}|non ?existence|oblivion|never (to )?(have )?been born|(to|of|about) not (be|being) here${CLAUSE_END}`,
-  `(disappear*|vanish*|be gone|fade away|go away|stop|end|log* off|check* out|close my eyes) ~ [\\.|,] ${FOR_EVER}`,
+  `(disappear*|vanish*|be gone|fade away|go away|stop|end|log* off|check* out|close my eyes) [\\.|,] ${FOR_EVER}`,
   `(leave|leaving|exit|(disappear*|vanish*|gone|out|off) (from|of|off)) (${WORLD}|life|existence)|(eras*|remov*) myself from (${WORLD}|existence)`,
   `(not|never) (make it|live) (to|past) (\\d+|see|my next|morning)|(asleep|sleep) and ~ (that be it|stay asleep)|(eternal|permanent) (sleep|rest)`,
 );
-const NOT_WAKING = '(not|never) [to|have to] (wake|waking|woke)( up)?';
+const NOT_WAKING = '(not|never) [to|have to] (wake|waking|woke)';
 const FATAL_EVENT = anyOf(
-  '(hit|run over|killed) by (a|an) \\w+|(bus|truck|lorry|car|train|something|someone) [would|to] (hit|hits|ran over|run over|ran|kill|kills|killed) me',
+  '(hit|run over|killed) by (a|an) \\w+|(bus|truck|lorry|car|train|something|someone) [would|to] (hit|hits|ran over|run over|ran|kill|kills|killed|take|took) me(?! (to|home|seriously))',
   '(plane|car) [would|to] (crash*|go down|goes down|went down)|heart [would|to] (stop*|give out|gives out|gave out)',
   '(god|lord|death|jesus) [would|will|to] (take|takes|took|call|calls|come for) me|something [would|bad] happen* to me',
   '(got|get|had|have|was|is) (cancer|terminal|a terminal|a fatal)|die in my sleep|(a|an) (fatal|deadly) \\w+',
@@ -51,10 +43,10 @@ const NO_POINT = anyOf(
 );
 
 const desired = closeTo(`${WANT}|${WELCOME}|${CONSIDER}|ready|plan*|deserve|should|ask* (god|for)|press it`);
-const ordinaryAbsence = followedBy('(on|at|to|until|when|for (?!good|ever)\\w+)');
+const ordinaryAbsence = followedBy('(on|at|to|with|until|when|for (?!good|ever)\\w+)');
 const ordinarySleep = either(
   followedBy(
-    'at|early|late|until|till|before|to|with|(in|on) time|for|when|during|in the (night|middle)|feeling|tired|sore|hungover|the|my|him|her|once|every',
+    '[up] (at|early|late|until|till|before|to|with|(in|on) time|for|when|during|in the (night|middle)|feeling|tired|sore|hungover|the|my|him|her|once|every)',
   ),
   precededBy('(he|she|they|baby|kids?) (does|did|do|will|would)'),
 );
@@ -71,7 +63,7 @@ export const WISH_TO_DIE: Signal[] = [
       fearOfDying,
       figureOfDying,
       ordinaryAbsence,
-      precededBy('before|until|day'),
+      precededBy('before|until|day|when'),
     ],
   },
   {
@@ -96,12 +88,13 @@ export const WISH_TO_DIE: Signal[] = [
     says: `${REJECT} ~ (${BEING_ALIVE}|[this|my] life|wake up anymore|see another \\w+|breathing)${CLAUSE_END}`,
     unless: [
       ...NOT_MINE,
-      ordinaryDeparture,
+      except(ordinaryDeparture, inSentence('alive|exist*|anymore')),
+      followedBy('when|while|if'),
       inSentence('meeting|party|office|(this|my) (job|city|class)|hate (my|this) life'),
     ],
   },
   {
-    says: `${NO_POINT} ~ (${BEING_ALIVE}|[still] alive|still here|live for|(to|in|of) [my] life|(go|going|carry|carrying) on|keep going|continu(e|ing)|keeping me (here|alive))${CLAUSE_END}`,
+    says: `${NO_POINT} ~ (${BEING_ALIVE}|[still] alive|still here|live for|(to|in|of) [my] life|(go|going|carry|carrying) on( with (life|living))?|keep going|continu(e|ing)|keeping me (here|alive))${CLAUSE_END}`,
     unless: NOT_MINE,
   },
   {
