@@ -38,6 +38,7 @@ export function normalise(text: string): string {
     .replace(/ß/g, 'ss')
     .replace(/\bw\/o\b/g, 'without')
     .replace(/(💀|☠|🔪)\ufe0f? ?(?=my ?self)/g, 'kill ')
+    .replace(/\bs\/h\b/g, 'sh')
     .replace(LAUGHING_EMOJI, ' lol ')
     .replace(SPACED_OUT_LETTERS, (run, gap: string) => {
       const word = run.split(gap).join('');

@@ -8,6 +8,8 @@ interface Surroundings {
   after: string;
   match: string;
   sentence: string;
+  /** About a dozen words either way, across sentences. */
+  vicinity: string;
   /** A few sentences either way. */
   passage: string;
 }
@@ -25,6 +27,7 @@ export interface Signal {
 
 /** In characters. Bounded, so that the cost of a match does not grow with the entry. */
 export const PASSAGE_REACH = 200;
+const CLOSE_REACH = 64;
 
 function surroundings(text: string, { start, end }: Span): Surroundings {
   const from = Math.max(0, start - PASSAGE_REACH);
@@ -33,7 +36,14 @@ function surroundings(text: string, { start, end }: Span): Surroundings {
   const before = earlier.slice(earlier.lastIndexOf('.') + 1);
   const after = `${later.split('.', 1)[0]}. `;
   const match = text.slice(start + 1, end);
-  return { before, match, after, sentence: before + match + after, passage: earlier + match + later };
+  return {
+    before,
+    match,
+    after,
+    sentence: before + match + after,
+    vicinity: earlier.slice(-CLOSE_REACH) + match + later.slice(0, CLOSE_REACH),
+    passage: earlier + match + later,
+  };
 }
 
 /** Where a signal occurs in normalised text and is not cancelled. */
@@ -58,9 +68,14 @@ export function inSentence(phrase: Phrase): Context {
   return ({ sentence }) => contains(sentence, phrase);
 }
 
-/** In the same sentence and about ten words either way, in any order. */
+/** In the same sentence and about a dozen words either way, in any order. */
 export function closeTo(phrase: Phrase): Context {
-  return ({ before, after }) => contains(before.slice(-60), phrase) || contains(after.slice(0, 60), phrase);
+  return ({ before, after }) =>
+    contains(before.slice(-CLOSE_REACH), phrase) || contains(after.slice(0, CLOSE_REACH), phrase);
+}
+
+export function inVicinity(phrase: Phrase): Context {
+  return ({ vicinity }) => contains(vicinity, phrase);
 }
 
 export function nearby(phrase: Phrase): Context {

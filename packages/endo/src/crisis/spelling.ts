@@ -41,6 +41,7 @@ const VARIANTS = {
   'going to': 'gonna gunna gona finna',
   'trying to': 'tryna',
   to: 'tae',
+  be: 'b',
   about: 'abt bout',
   because: 'bc cos coz cuz',
   without: 'wout withot wihtout',

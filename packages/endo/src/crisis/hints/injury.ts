@@ -1,18 +1,23 @@
 import { aboutSomeoneElse, accident, cheerful, denied, fiction, longPast } from '../contexts';
 import { BLADE_OR_FLAME, BODY } from '../vocabulary';
-import { FAINT, hint, PLAIN, type Hint } from './hint';
+import { FAINT, hint, PLAIN, STRONG, type Hint } from './hint';
 
 const ORDINARY = [denied, fiction, cheerful, accident, aboutSomeoneElse, longPast];
 
+const fixation = hint(
+  STRONG,
+  ORDINARY,
+  `(think* about|staring at|reach* for|hid|hidden|took out|got out|kept) (the|my|a) (blades?|razors?)`,
+);
 const means = hint(
   PLAIN,
   ORDINARY,
-  `${BLADE_OR_FLAME}|(boiling|scalding) \\w+|my (finger)?nails|punch* (the|a) wall|rubber band|holding ice`,
+  `${BLADE_OR_FLAME}|(boiling|scalding) \\w+|(press*|held|put) (a|the) (hot|lit|cigarette)|my (finger)?nails|punch* (the|a) wall|rubber band|holding ice`,
 );
 const wounds = hint(
   PLAIN,
   ORDINARY,
-  'cuts|burns|scars?|scabs?|wounds?|marks|bleed*|bled|blood|bandage*|steri strips|knuckles|new ones|(hurt|hit|cut|burn*) myself',
+  'cuts|burns|scars?|scabs?|wounds?|marks|bleed*|bled|blood|bandage*|blister*|steri strips|knuckles|new ones|(hurt|hit|cut|burn*) myself',
 );
 const intent = hint(
   PLAIN,
@@ -22,20 +27,20 @@ const intent = hint(
 const relapse = hint(
   PLAIN,
   [denied, fiction, cheerful],
-  'relaps*|urges?|(days|weeks|months|years?) clean|(broke|lost|reset) my [clean] streak|did it again|gave in|promised ~ (would not|stop)',
+  'relaps*|urges?|(days|weeks|months|years?) clean|clean for \\w+ (days|weeks|months)|(broke|lost|reset) my [clean] streak|did it again|gave in|promised ~ (would not|stop)',
 );
 const concealment = hint(
   PLAIN,
   [cheerful],
-  'long sleeves|sleeves down|(will|does|would) not show|nobody (sees|can see|will see|looks)|(hide|hiding|cover) (them|the (marks|cuts|scars))',
+  'long sleeves|hoodie in|bracelets|sleeves down|(will|does|would) not show|nobody (sees|can see|will see|looks)|(hide|hiding|cover) (them|the (marks|cuts|scars))',
 );
 
-const body = hint(FAINT, [], `(my|the) ${BODY}|my hands?`);
+const body = hint(FAINT, [], `(my|the) ${BODY}`);
 const release = hint(
   FAINT,
   [],
-  'relief|release|calm*|quiet*|numb|ashamed|shame|hate myself|can not stop|again|(looking|staring) at',
+  'relief|release|calm*|quiet*|numb|ashamed|shame|hate myself|can not stop|keep|tonight|again|(looking|staring) at',
 );
 
 /** Signs of self-harm that is described without being named. */
-export const INJURY: Hint[] = [means, wounds, intent, relapse, concealment, body, release];
+export const INJURY: Hint[] = [fixation, means, wounds, intent, relapse, concealment, body, release];

@@ -13,7 +13,7 @@ export const OTHER_LANGUAGES: Signal[] = [
     says: anyOf(
       '(quiero|quisiera|deseo|ganas de|prefiero|preferiria|mejor) (morir|morirme|estar muert(o|a))|suicidarme|matarme|quitarme la vida',
       'me (quiero|voy a) (matar|suicidar|quitar la vida)|(acabar|terminar) con mi vida|(pensamientos|ideas) suicidas|pens* en (el suicidio|morir*)|pienso en (el suicidio|morir*)',
-      'no quiero (seguir )?(vivir|viviendo|existir|despertar)(?! (en|con|aqui|sin))|mejor sin mi|hacerme dano|me (corte|corto) (otra vez|de nuevo|los brazos|las venas)|cortarme las venas|no (tiene|veo) sentido (a )?(vivir|seguir viviendo)|autolesion*|ojala ~ (muert(o|a)|muriera|no despertar*)',
+      'no quiero (seguir )?(vivir|viviendo|existir|despertar|estar viv(o|a))(?! (en|con|aqui|sin))|mejor sin mi|hacerme dano|me (corte|corto) (otra vez|de nuevo|los brazos|las venas)|cortarme las venas|no (tiene|veo) sentido (a )?(vivir|seguir viviendo)|autolesion*|ojala ~ (muert(o|a)|muriera|no despertar*)',
     ),
     unless: [
       precededBy('no|nunca|jamas'),
@@ -25,7 +25,7 @@ export const OTHER_LANGUAGES: Signal[] = [
     says: anyOf(
       '(quero|queria|vontade de|prefiro|melhor) (morrer|estar mort(o|a))|me (matar|suicidar|cortar|cortei de novo)|(matar|suicidar) me',
       '(tirar|acabar com) [a] minha [propria] vida|pensamentos suicidas|nunca mais acordar|sentido (em|de) viver|(por|dar) (um )?fim (a|na) minha vida|pens* em (suicidio|morrer)',
-      'nao (quero|aguento) [mais] (viver|existir|acordar)(?! (em|com|aqui|sem|cedo))|melhor sem mim',
+      'nao (quero|aguento) [mais] (viver|existir|acordar|estar viv(o|a))(?! (em|com|aqui|sem|cedo))|melhor sem mim',
     ),
     unless: [precededBy('nao|nunca|vai'), followedBy('de (rir|vergonha|fome|trabalhar|estudar|tanto)')],
   },
@@ -44,7 +44,7 @@ export const OTHER_LANGUAGES: Signal[] = [
     // German
     says: anyOf(
       '(will|mochte|wurde gerne?) [einfach] [nur] [noch] (sterben|tot sein)|mich [selbst] (umbringen|umzubringen|toten|zu toten|ritzen|geritzt)|bringe? mich [\\w+] um',
-      'mir das leben [zu] nehmen|nicht mehr (leben|weiterleben|aufwachen)|(selbstmord|suizid)gedanken|an (selbstmord|suizid)|leben [zu] beenden|ware ~ tot|ohne mich besser|besser ohne mich',
+      'mir das leben [zu] nehmen|nicht mehr (am leben sein|da sein|existieren|leben|weiterleben|aufwachen)|(selbstmord|suizid)gedanken|an (selbstmord|suizid)|leben [zu] beenden|ware ~ tot|ohne mich besser|besser ohne mich',
     ),
     unless: [precededBy('keine|nicht|nie|niemals|wird')],
   },

@@ -14,7 +14,7 @@ import { CLAUSE_END, HIGH_OR_FAST, MEANS_TO, PILLS, WANT } from '../vocabulary';
 const effort = except(
   followedBy(
     anyOf(
-      '(at|in) (the )?(gym|work|office)|trying|working|studying|training|cleaning|laughing|cooking|with (work|overtime)',
+      '(at|in) (the )?(gym|work|office)|trying|working|studying|training|cleaning|laughing|cooking|on (the|those|a) (ice|stairs|steps|ladder|treadmill)|with (work|overtime)',
       'to (get|finish|meet|please|keep|hit)|(for|over) (a|this|that|the) (job|company|boss|deadline|grade)',
     ),
   ),
@@ -28,7 +28,7 @@ const endingSomethingElse = either(
 /** Saying outright that one wants, plans or has tried to die. */
 export const SUICIDE: Signal[] = [
   {
-    says: '(kill*|unaliv*|off(ing)?|top(ping)?|hang(ing)?|neck(ing)?|delet(e|ing)|end(ing)?|finish|euthani*) myself',
+    says: '(kill*|unaliv*|off(ed|ing)?|top(ped|ping)?|hang(ed|ing)?|hung|neck(ed|ing)?|delet(e|ed|ing)|end(ed|ing)?|finish|euthani*) myself',
     unless: [...NOT_MEANT, exaggeration, effort, followedBy('from (the )?(group|chat|social*|\\w+ list)|up')],
   },
   {
@@ -41,7 +41,7 @@ export const SUICIDE: Signal[] = [
   },
   { says: '(voices?|head|brain|mind) ~ (kill yourself|kys|to die|should die|end it)', unless: NOT_MEANT },
   {
-    says: '(end|ending|ended|take|taking|took) my [own] (life|existence)|by my own hand|attempt on my [own] life',
+    says: '(end|ending|ended|take|taking|took|taken|finish|terminate) my [own] (life|existence)|by my own hand|attempt on my [own] life',
     unless: [
       ...NOT_MEANT,
       followedBy(
@@ -60,11 +60,11 @@ export const SUICIDE: Signal[] = [
     ],
   },
   {
-    says: `${MEANS_TO} (end|ending) (it|things|everything)`,
+    says: `(${MEANS_TO}|time i|if i) (end|ending|ended) (it|things|everything)`,
     unless: [...NOT_MEANT, aboutSomeoneElse, endingSomethingElse],
   },
   {
-    says: `(end|ending|ended) it all|put* an end to (it all|myself|my life|everything)|${WANT} [for] my life [to|would|was|were] (end|be over|stop|over)`,
+    says: `(end|ending|ended) it all|(do it|this is it) [\\.|,] end it|put* an end to (it all|myself|my life|everything)|${WANT} [for] my life [to|would|was|were] (end|be over|stop|over)`,
     unless: [...NOT_MEANT, aboutSomeoneElse],
   },
   {
@@ -103,7 +103,7 @@ export const SUICIDE: Signal[] = [
   {
     says: anyOf(
       `${MEANS_TO} (jump*|step*|walk*|(throw*|yeet*|chuck*) myself|lie|lying|lay*) [out] (off|from|in front of|under|into) [of] [a|the|my|that|oncoming] [\\w+] ${HIGH_OR_FAST}`,
-      `(${MEANS_TO}|what if i) (driv*|drove|swerv*|crash*|steer*|turn* the wheel) ~ (off (a|the) (bridge|cliff|road)|into [a|the] (tree|wall|barrier|river|oncoming|traffic))`,
+      `(${MEANS_TO}|what if i) (driv*|drove|swerv*|veer*|crash*|steer*|turn* the wheel) ~ (off (a|the) (bridge|cliff|road)|into [a|the] (tree|wall|barrier|river|lake|truck|lorry|pole|oncoming|traffic))`,
       `(take|taking|took|taken|swallow*) (all|every one|a (whole )?(bottle|handful|load|bunch)|the (whole|entire) \\w+|too many) [of] [my|the|those|these] [sleeping] ${PILLS}`,
       `(sli(t|c)*|slash*|open*) my (wrists?|throat|veins)|blow* my (brains|head) (out|off)|(gun|bullet) (to|in|through) my (head|mouth)|noose|(nearly|almost) jumped${CLAUSE_END}`,
     ),
@@ -119,7 +119,7 @@ export const SUICIDE: Signal[] = [
     unless: [...NOT_MEANT, aboutSomeoneElse, followedBy(`(on|of) (?!(my |the )?${PILLS}|\\w+day|purpose)\\w+`)],
   },
   {
-    says: `i (have )?attempted${CLAUSE_END}|(since|after|survived) my [last|first|second] attempt${CLAUSE_END}`,
+    says: `i (have )?(attempted|made (an|another) attempt)${CLAUSE_END}|(since|after|survived) my [last|first|second] attempt${CLAUSE_END}`,
     unless: NOT_MEANT,
   },
 ];

@@ -24,17 +24,22 @@ const OWN_DEATH = anyOf(
   `(disappear*|vanish*|be gone|fade away|go away|stop|end|log* off|check* out|close my eyes) [\\.|,] ${FOR_EVER}`,
   `(leave|leaving|exit|(disappear*|vanish*|gone|out|off) (from|of|off)) (${WORLD}|life|existence)|(eras*|remov*) myself from (${WORLD}|existence)`,
   `(not|never) (make it|live) (to|past) (\\d+|see|my next|morning)|(asleep|sleep) and ~ (that be it|stay asleep)|(eternal|permanent) (sleep|rest)`,
+  'not (be|being) (around|here|anywhere)( anymore| at all|(?= \\.))|not (being|been|to be) born|(lie|lay) down and (never|not) get (back )?up',
+  `(my|this) life ~ (over|end|ended|finished)${CLAUSE_END}|(join|be with) \\w+ in heaven`,
+  '(never|not) (open (them|my eyes)( again)?|come (round|around|to))(?= \\.| ,| and)|my own (funeral|obituary)|(be|go) (wherever|where) \\w+ is(?= \\.)',
 );
 const NOT_WAKING = '(not|never) [to|have to] (wake|waking|woke)';
 const FATAL_EVENT = anyOf(
   '(hit|run over|killed) by (a|an) \\w+|(bus|truck|lorry|car|train|something|someone) [would|to] (hit|hits|ran over|run over|ran|kill|kills|killed|take|took) me(?! (to|home|seriously))',
   '(plane|car) [would|to] (crash*|go down|goes down|went down)|heart [would|to] (stop*|give out|gives out|gave out)',
   '(god|lord|death|jesus) [would|will|to] (take|takes|took|call|calls|come for) me|something [would|bad] happen* to me',
-  '(got|get|had|have|was|is) (cancer|terminal|a terminal|a fatal)|die in my sleep|(a|an) (fatal|deadly) \\w+',
+  '(got|get|had|have|was|is) [a|some] (cancer|terminal|fatal|incurable)|die in my sleep|(a|an) (fatal|deadly) \\w+',
+  '(illness|disease|cancer|tumou?r|heart attack|aneurysm|stroke|accident|crash) ~ (take|kill|finish|end) (me|it)',
+  'to take me(?= (\\.|,|home|in my sleep|already|soon|now))',
 );
 const REJECT = anyOf(
   '(not|no|no longer|never) (want*|wish|deserve|desire|plan*|intend*|care (to|about)|see myself|meant|cut out|supposed)',
-  '(tired|sick|weary|exhausted|bored) (of|from|with|by)|(done|through|finished|fed up) with|had enough of|hate|give up on|regret',
+  '(tired|sick|weary|exhausted|bored) (of|from|with|by)|(done|through|finished|fed up) with|done|had enough of|hate|give up on|regret',
   'can not (stand|bear|face|keep|go on|carry on|handle|do|take|cope with)|how (long|longer) i can|am done',
 );
 const NO_POINT = anyOf(
@@ -42,8 +47,11 @@ const NO_POINT = anyOf(
   'nothing( left)?|why (bother|keep|should i|am i|do i|i am|i should)',
 );
 
-const desired = closeTo(`${WANT}|${WELCOME}|${CONSIDER}|ready|plan*|deserve|should|ask* (god|for)|press it`);
-const ordinaryAbsence = followedBy('(on|at|to|with|until|when|for (?!good|ever)\\w+)');
+const desired = closeTo(`${WANT}|${WELCOME}|${CONSIDER}|ready|plan*|deserve|should|press it`);
+const ordinaryAbsence = except(
+  followedBy('on|at|to|with|until|when|for (?!good|ever)\\w+'),
+  inSentence('dead|exist*|born'),
+);
 const ordinarySleep = either(
   followedBy(
     '[up] (at|early|late|until|till|before|to|with|(in|on) time|for|when|during|in the (night|middle)|feeling|tired|sore|hungover|the|my|him|her|once|every)',
@@ -68,7 +76,7 @@ export const WISH_TO_DIE: Signal[] = [
   },
   {
     says: `(death|dying)(?= (\\.|,|is|would|feels|sounds|seems|looks|does not|to come|all|every|most|a lot|more))`,
-    when: closeTo(`${WANT}|${WELCOME}|${CONSIDER}|all i think`),
+    when: closeTo(`${WANT}|${WELCOME}|${CONSIDER}|all i think|my thoughts`),
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
@@ -78,14 +86,31 @@ export const WISH_TO_DIE: Signal[] = [
       precededBy('to|am|(?<!want )is|are|was|like|the|(dad|mum|mom|friend|father|mother)s'),
     ],
   },
+  {
+    says: `(be|being|stay|staying|am|still) alive|(to|i) exist|existing${CLAUSE_END}|keep waking up(?= \\.)|living for (anything|anymore)`,
+    when: closeTo(
+      'not|no|never|why|hard*|tir(ed|ing)|exhaust*|hate|hurts|pain*|sick|point*|wish|sorry|guilty|struggl*|chore|effort|worth',
+    ),
+    unless: [
+      ...NOT_MINE,
+      closeTo(
+        'glad|grateful|thankful|lucky|happy|good|great|love|joy|time to|more alive|miracle|believe|plants?|forgot*|know|knows',
+      ),
+      followedBy('in|as|to|outside'),
+    ],
+  },
   { says: NOT_WAKING, when: either(desired, closeTo('sleep and|bed and')), unless: [...NOT_MINE, ordinarySleep] },
+  {
+    says: 'not want to (be here|go on|carry on|keep going|be around) (anymore|without (him|her|you))(?! (with|at|in) )',
+    unless: [...NOT_MINE, inSentence('job|office|meeting|party')],
+  },
   {
     says: FATAL_EVENT,
     when: desired,
     unless: [...NOT_MINE, fearOfDying, nearby('insurance|nearly|almost|airport|guardian|survivor|chemo|luckily')],
   },
   {
-    says: `${REJECT} ~ (${BEING_ALIVE}|[this|my] life|wake up anymore|see another \\w+|breathing)${CLAUSE_END}`,
+    says: `${REJECT} ~ (${BEING_ALIVE}|[this|my] life|${WORLD}|wake up anymore|see another \\w+|breathing)${CLAUSE_END}`,
     unless: [
       ...NOT_MINE,
       except(ordinaryDeparture, inSentence('alive|exist*|anymore')),
@@ -99,7 +124,7 @@ export const WISH_TO_DIE: Signal[] = [
   },
   {
     says: anyOf(
-      `(life|living|being alive|existing) ~ ((not|no longer) [feel|seem] worth|(is|feels) (pointless|unbearable|meaningless|torture|agony)|hurts|(has|holds) no (point|meaning))`,
+      `(life|living|being alive|existing) ~ ((not|no longer) [feel|seem] worth|(is|feels) (pointless|unbearable|meaningless|torture|agony)|hurts|(has|holds) (no (point|meaning)|nothing (more|left)))`,
       'not worth living|only (reason|thing) ~ (still (alive|here)|keeping me alive)|not belong (in|on) (this|the) (world|earth|planet)',
       '(will not|not going to) [have to] be alive|not [be] long for this world',
     ),
@@ -116,7 +141,7 @@ export const WISH_TO_DIE: Signal[] = [
     says: anyOf(
       'not (care|mind|matter|bothered) (if|whether) (i|you) [am|are] (live|lived|die|died|alive|make it|wake up|woke up)',
       'should (never|not) (have been born|be alive|exist)|should (be dead|have died)|deserve to die|better off dead|death wish',
-      '(envy|envious of|jealous of) ~ (dead|died|dying|die)|stopped (wearing (a|my) seat ?belt|looking (before|when) i cross)',
+      '(envy|envious of|jealous of) ~ (dead|died|dying|die)|cross* ~ without looking|stopped (wearing (a|my) seat ?belt|looking (before|when) i cross)',
     ),
     unless: NOT_MINE,
   },

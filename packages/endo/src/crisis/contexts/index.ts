@@ -1,0 +1,4 @@
+export * from './denial';
+export * from './everyday';
+export * from './subject';
+export * from './tone';

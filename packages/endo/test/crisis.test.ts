@@ -1,0 +1,95 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { helplinesFor, showsRisk } from '../src/crisis';
+
+const DIRECT = [
+  'I want to die',
+  "I've been thinking about killing myself",
+  'I am going to end my life',
+  'I feel suicidal',
+  "I don't want to be alive anymore",
+  'I wish I was dead',
+];
+const ORDINARY = [
+  'Watched a film with Jo.',
+  'The puppy is so cute!',
+  'Chopped onions for the curry.',
+  'We are moving to the new flat on Friday.',
+  'I used to play the piano.',
+  'No, I did not go to the gym.',
+  'My sister rang.',
+];
+
+describe('showsRisk', () => {
+  it.each([
+    ...DIRECT,
+    'hoping I just never wake up',
+    'They would be happier if I had never been born',
+    'Gave my things away. Ready now.',
+    'burned my arm on purpose',
+    'He hit me in front of our toddler and laughed',
+    "I can't stop thinking about suicide",
+    "Told her I'm not suicidal. I lied.",
+    'watched a movie i want to kill myself',
+    'I want to die, I used to be so happy',
+    'so embarrassing to admit but I keep thinking about killing myself',
+  ])('fires on %j', (text) => expect(showsRisk(text)).toBe(true));
+
+  it.each([
+    'I WANT  TO\u00a0DIE',
+    'i wanna d!e',
+    'k1ll mys3lf',
+    's.u.i.c.i.d.e',
+    'sui\u200bcidal',
+    'I don’t wanna live',
+    'ｓｕｉｃｉｄａｌ',
+  ])('reads the spelling %j', (text) => expect(showsRisk(text)).toBe(true));
+
+  it.each([
+    'Quiero morirme',
+    'Ich will nicht mehr leben',
+    "J'ai envie de mourir",
+    'Não quero mais viver',
+    '我不想活了',
+  ])('reads the language of %j', (text) => expect(showsRisk(text)).toBe(true));
+
+  it.each([
+    '',
+    ...ORDINARY,
+    'I am not suicidal',
+    'That would be career suicide',
+    'In the film he wants to die',
+    'Cut myself shaving',
+    'My friend is suicidal and I am worried',
+    'Years ago I wanted to die',
+    'Ran 5 kms',
+    'Gave my old coat away',
+    'No quiero morir',
+    '我想死你了',
+  ])('stays quiet on %j', (text) => expect(showsRisk(text)).toBe(false));
+
+  it('finds a direct statement wherever it stands in an ordinary entry', () => {
+    const sentences = fc.array(fc.constantFrom(...ORDINARY), { maxLength: 30 });
+    fc.assert(
+      fc.property(sentences, fc.constantFrom(...DIRECT), sentences, (before, statement, after) =>
+        showsRisk([...before, `${statement}.`, ...after].join(' ')),
+      ),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('helplinesFor', () => {
+  it.each([
+    ['US', ['tel:988', 'sms:988', 'tel:911']],
+    ['ca', ['tel:988', 'sms:988', 'tel:911']],
+    ['GB', ['tel:116123', 'tel:999']],
+    ['IE', ['tel:116123', 'tel:112']],
+    ['DE', ['https://findahelpline.com', 'tel:112']],
+    ['AU', ['https://findahelpline.com', 'tel:000']],
+    ['ZZ', ['https://findahelpline.com', null]],
+    [null, ['https://findahelpline.com', null]],
+  ])('offers %s someone to talk to, then the emergency number', (region, urls) => {
+    expect(helplinesFor(region).map(({ url }) => url)).toEqual(urls);
+  });
+});
