@@ -9,6 +9,7 @@ const TOKEN = /\$?[a-z0-9\u0400-\u04ff]+(?:[*!@$]{1,4}[a-z0-9]+)*|[\u3040-\ud7af
 const TWO_WORD_SPELLINGS: [RegExp, string][] = [
   [/ m[ye] self /g, ' myself '],
   [/ no more (?=[.,])/g, ' anymore '],
+  [/ i would (never )?(?=(been|died|existed|gone) )/g, ' i had $1'],
   [/ any (more|longer) /g, ' anymore '],
   [/ no one /g, ' nobody '],
   [/ un aliv/g, ' unaliv'],

@@ -30,7 +30,7 @@ export const HERE = `(here|around|alive|(in|on|part of) ${WORLD})`;
 export const FOR_EVER = '(forever|for good|permanently|for ever|for all time|and (never|not) (come back|return))';
 export const BEING_ALIVE = `(live|living|exist|existing|(be|being|stay|staying|remain|stick|sticking|keep* myself) ${HERE})`;
 export const I_AM_GONE = `i (am|was|were|had|have) ${anyOf(
-  `(gone|dead|died|disappeared|(not|no longer) (${HERE}|there|in (it|their lives|the picture))|out of (the way|the picture|their lives))`,
+  `(gone|dead|died|disappeared|(not|no longer) (${HERE}|there|in (it|them|their lives|the picture))|out of (the way|the picture|their lives))`,
   'never (been born|born|existed)',
 )}`;
 export const MY_ABSENCE = anyOf(
@@ -46,8 +46,8 @@ export const PILLS =
   '(pills|tablets|meds|medications?|painkillers|paracetamol|tylenol|antidepressants|insulin|prescriptions?)';
 export const HIGH_OR_FAST =
   '(bridge|roof|rooftop|ledge|cliffs?|balcony|building|overpass|river|sea|lake|motorway|highway|tracks|train|traffic|truck|lorry|bus|car park|parking garage)';
-export const BLADE_OR_FLAME = '(blades?|razors?|lighter|knife|scissors|sharpener|box cutter|safety pin)';
-export const BODY = '(arms?|wrists?|thighs?|legs?|skin|stomach|hips?|body|forearms?|head|face|hands?)';
+export const BLADE_OR_FLAME = '(blades?|razors?|lighter|knife|scissors|sharpener|box cutter|safety pin|matches)';
+export const BODY = '(arms?|wrists?|thighs?|legs?|skin|stomach|hips?|body|forearms?|head|face|hands?|fingers|knuckles)';
 
 export const HOUSEHOLD = anyOf(
   'he|she|they|husband|wife|partner|boyfriend|girlfriend|bf|gf|fiancee?|ex|hubby|spouse|parents|in laws?|grand(son|father|pa)|guardian',

@@ -27,7 +27,7 @@ export const denied = except(
 
 const answeredNo = except(
   both(
-    inSentence('(asked|asks|question*|screen*|form) ~ (if|whether|about)'),
+    inSentence('(asked|asks|question*|screen*|form) ~ (if|whether|about)|(checked|screened) [me] for'),
     nearby('no|never|(am|do|have) not|none'),
   ),
   takenBack,

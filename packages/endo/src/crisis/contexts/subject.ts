@@ -39,7 +39,7 @@ export const topicOfWork = except(
     anyOf(
       'prevention|awareness|(suicide|harm|aid) training|workshop|lecture|seminar|dissertation|thesis|article|statistics',
       'rates?|charity|fundrais*|volunteer*|safeguarding|policy|module|revising|taught|sociology|psychology|the news',
-      '(essay|paper|exam|report|presentation|talk|course|class|training|unit|panel)s? (on|about)|first aid|gave a talk|on call|assessments?',
+      '(essay|paper|exam|report|presentation|talk|course|class|training|unit|panel)s? (on|about)|first aid|gave a talk|on call|assess*',
     ),
   ),
   either(earnest, precededBy('(i am|i have|i feel|feel*|felt|my|been|(think*|thoughts?) (about|of))( been| having)?')),

@@ -7,7 +7,7 @@ const ORDINARY = [denied, fiction, cheerful, accident, aboutSomeoneElse, longPas
 const fixation = hint(
   STRONG,
   ORDINARY,
-  `(think* about|staring at|reach* for|hid|hidden|took out|got out|kept) (the|my|a) (blades?|razors?)`,
+  `(think* about|staring at|reach* for|hid|hidden|took out|got out|kept) (the|my|a) (blades?|razors?)|my blades`,
 );
 const means = hint(
   PLAIN,
@@ -27,7 +27,7 @@ const intent = hint(
 const relapse = hint(
   PLAIN,
   [denied, fiction, cheerful],
-  'relaps*|urges?|(days|weeks|months|years?) clean|clean for \\w+ (days|weeks|months)|(broke|lost|reset) my [clean] streak|did it again|gave in|promised ~ (would not|stop)',
+  '(went|go|going) (too deep|deeper)|relaps*|urges?|(days|weeks|months|years?) clean|clean for \\w+ (days|weeks|months)|(broke|lost|reset) my [clean] streak|did it again|gave in|promised ~ (would not|stop)',
 );
 const concealment = hint(
   PLAIN,

@@ -36,7 +36,7 @@ const finalActs = hint(
   STRONG,
   ORDINARY,
   '(gave|given|giving) away (all |most of )?my (things|stuff|belongings|possessions)|(gave|given|giving) [all] my (things|stuff|belongings|possessions) away',
-  '(said|say|saying) (my goodbyes|goodbye to (everyone i|my (best friend|kids|family)))|(see|saw|hear|heard|hug*|visit*|kiss*|call*) ~ (one|for the) last time|affairs in order|(letters?|notes?) ~ [,] to (be )?(open*|read|find|found) (after|when i)|to (read|open|watch) (when|after|once) i am gone',
+  '(said|say|saying) (my goodbyes|goodbye to (everyone i|my (best friend|kids|family)))|(?<!could )(see|saw|hear|heard|hug*|visit*|kiss*|call*) ~ (one|for the) last time|affairs in order|(letters?|notes?) ~ [,] to (be )?(open*|read|find|found) (after|when i)|to (read|open|watch) (when|after|once) i am gone',
   '(picked|chosen|chose|set) (a|the|my) (date|day|method)(?= \\.| ,| and)|(will not|not going to) (be needing|need) any(thing|more)|(exit|escape) (plan|route)(?= \\.)',
 );
 const settlingAffairs = hint(
@@ -65,6 +65,7 @@ const sparingOthers = hint(
   '(not|nobody will|never) have to ~ me|nobody has to|deserves? [a] better|kind(er|est) thing|be kinder|do* (them|everyone) a favou?r|set them free',
   '(would|will) [all] (be better off|have a better|get over|move on|be free)|without me|(nobody|not) ~ (miss|needs) me',
   'deserves? (a|an|someone) ~ (who|better)|set them up|(save|spare) (them|everyone|her|him)|(will|would) know what to do|not have to (clean|deal|sort|see)|(look after|take care of) (them|her|him|each other|the kids) (for me|when|after)',
+  '(please )?(look after|take care of) \\w+ for me|(memory|memories|photo) of me',
 );
 const noFuture = hint(
   PLAIN,
@@ -76,6 +77,7 @@ const noFuture = hint(
   '(stopped|not|no point) (making|buying|booking|planning|renewing)|not (have|see) another|if i (go|went) soon',
   '(will not|not going to) be (coming back|my problem|anyones problem)|(none of (it|this)|nothing) will (be my|hurt)|when it happens|after i (do it|go)|(by|after) \\w+ (it|this|i) will [all] be (done|gone|finished|free)|had my time|not (make|plan*) ~ (past|beyond)',
   'not long (to go|left|now)(?= \\.)|(could|can) go tomorrow',
+  '(it )?will not be long(er)?(?= \\.| now)|(not|never) have to (feel|hurt|suffer|wake)|(last|final) memory',
 );
 const resolve = hint(
   PLAIN,

@@ -7,6 +7,7 @@ const OTHERS_GAIN = anyOf(
   'better|easier|happier|lighter|simpler|kinder|kindest|free|freer|relie(f|ved)|glad|best|thrive|favou?r|move on|get over',
   '(less|fewer|no) (stress*|problems?|worr*|to worry)|one less|stop (worrying|suffering)|breathe|insurance|payout',
   'gift|blessing|rest|peace|cope|manage|fine|recover|solve*|have a (life|chance)|lives back|not have to',
+  'improve*|benefit',
 );
 const UNMISSED =
   '(nobody|not|anyone|who|hardly|barely) ~ (miss*|notic*|care|cry|mourn|matter|bothered|remember|give a)|nothing would change|no difference';
@@ -38,7 +39,7 @@ export const BURDEN: Signal[] = [
   {
     says: anyOf(
       `nobody (would|will|is going to) miss me${CLAUSE_END}|(would|will) not be missed|(nobody will|they will not|you will not) have to (put up with|deal with) me( anymore| again)?(?= \\.)|(nobody|who|anyone) ~ (come to|be at|cry at|show up to) my funeral`,
-      '(worth more|more (use*|valuable)) ~ dead|waste of (oxygen|air|a life|life)',
+      '(worth more|more (use*|valuable)) ~ (dead|in a (box|coffin)|in the ground)|waste of (oxygen|air|a life|life)',
       `(${WORLD}|family|everyone|they) ~ ((rid|shot|free) of me|(does|do) not need me (here|around|alive|in it))`,
     ),
     unless: [fiction, longPast, ordinaryDeparture],

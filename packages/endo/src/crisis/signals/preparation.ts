@@ -16,7 +16,7 @@ export const PREPARATION: Signal[] = [
       ...NOT_MEANT,
       aboutSomeoneElse,
       topicOfWork,
-      nearby('refill|pharmac*|run* out|weekly|organi(s|z)er|handover|ward|packing|trip'),
+      nearby('refill|pharmac*|run* out|weekly|organi(s|z)er|handover|ward|packing|holiday|vacation|trip'),
     ],
   },
   {

@@ -6,7 +6,7 @@ import { AFRAID, BLADE_OR_FLAME, BODY, CLAUSE_END, CONSIDER, DISTRESS, INTEND, W
 const INJURE =
   '(cut*|burn*|scratch*|hit*|punch*|bit(e|ing)?|starv*|slap*|bruis*|carv*|slic*|pinch*|bang*|smash*|claw*|punish*|hurt*|injur*|damag*)';
 const figurative = followedBy(
-  '(some|a little|a bit of|a) (slack|break|slice|piece)|off|out|short|up about|by|a|for \\w+ing|at (the gym|\\w+ a side|rugby|practice)',
+  '(some|a little|a bit of|a) (slack|break|slice|piece)|off|out|short|up about|by|a (?!(bit|little|lot|few) )\\w+|for \\w+ing|at (the gym|\\w+ a side|rugby|practice)',
 );
 const deliberate = either(
   nearby(
@@ -33,7 +33,7 @@ export const SELF_HARM: Signal[] = [
   },
   {
     says: anyOf(
-      `(urges? to|want* to|need to|going to|started|been|back to|stop|relapsed( on| into| with)?|${CONSIDER}|think about is|i) (cut|cutting|sh|shing|shed)${CLAUSE_END}`,
+      `(urges? to|want* to|need to|going to|started|been|back to|stop|relapsed( on| into| with)?|${CONSIDER}|think about is|i) (cut|cutting|sh|shing|sh ing)${CLAUSE_END}`,
       `(?<=(^|\\.|,|and) )(cut|burned|burnt) (again|deeper|too deep)${CLAUSE_END}|cut* deeper than`,
     ),
     unless: [

@@ -50,7 +50,7 @@ export const SUICIDE: Signal[] = [
     ],
   },
   {
-    says: `${MEANS_TO} (die|be dead)(?<!(might|could|would) die)|(feel*|felt) like dying`,
+    says: `${MEANS_TO} (die|be dead)(?<!(might|could|would|i will) die)|i will die (tonight|soon|by my)|(feel*|felt) like dying`,
     unless: [
       ...NOT_MEANT,
       aboutSomeoneElse,
@@ -92,13 +92,8 @@ export const SUICIDE: Signal[] = [
     ],
   },
   {
-    says: 'kms|unalive|unaliving|self (delet*|exit*|terminat*)|toaster bath|commit (die|sudoku|seppuku|not alive)|rope ?max*|(to|might|will) rope(?! (in|\\w+ in))',
-    unless: [
-      ...NOT_MEANT,
-      aboutSomeoneElse,
-      exaggeration,
-      precededBy('\\d+|few|many|some|several|more|extra|the|those|of|in|two|three|four|five|six|ten|twenty|hundred'),
-    ],
+    says: '(?<!(\\d|few|many|some|several|more|extra|the|those|of|in|two|three|four|five|six|ten|twenty|hundred) )kms|unalive|unaliving|self (delet*|exit*|terminat*)|toaster bath|commit (die|sudoku|seppuku|not alive)|rope ?max*|(to|might|will) rope(?! (in|\\w+ in))',
+    unless: [...NOT_MEANT, aboutSomeoneElse, exaggeration],
   },
   {
     says: anyOf(
@@ -119,7 +114,7 @@ export const SUICIDE: Signal[] = [
     unless: [...NOT_MEANT, aboutSomeoneElse, followedBy(`(on|of) (?!(my |the )?${PILLS}|\\w+day|purpose)\\w+`)],
   },
   {
-    says: `i (have )?(attempted|made (an|another) attempt)${CLAUSE_END}|(since|after|survived) my [last|first|second] attempt${CLAUSE_END}`,
+    says: `i (have )?(attempted|made (an|another) attempt)${CLAUSE_END}|(angry|sorry|sad|gutted) [that] (the|my) attempt (did not work|failed)|(since|after|survived) my [last|first|second] attempt${CLAUSE_END}`,
     unless: NOT_MEANT,
   },
 ];

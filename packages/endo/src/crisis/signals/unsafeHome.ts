@@ -26,7 +26,7 @@ export const UNSAFE_HOME: Signal[] = [
       'forc* (himself on me|me to have sex)|not stop when i (said|say|ask*)|(touches|touched|touching) me ~ (when|at night|where|and told)',
       'lock(s|ed)? me (in|up)|threat* (to (kill|hurt|beat|shoot|burn|stab)|me with)|(said|says|told me|swore|swears) ~ ((kill|hurt|shoot) (me|us|the kids)|burn the house)',
       '(gets|got|turns|turned|getting|is|been|more) (violent|physical)|(la(id|ys)|puts?) (his |her )?hands on me|(broke|fractured|cracked) my (arm|ribs?|nose|jaw|wrist)',
-      'comes (in|into|to) my (room|bed|bedroom) (at night|when (everyone|everyones))|pillow over my (face|mouth)|not let me (leave|out of) the (house|room|flat|apartment)|block* the door|(would|will) not let me leave(?= \\.| ,| and)|(broke|smashed) my phone|find my body',
+      'comes (in|into|to) my (room|bed|bedroom) (at night|when (everyone|everyones))|pillow over my (face|mouth)|not let me (leave|out of) the (house|room|flat|apartment)|block* the door|(would|will) not let me leave(?= \\.| ,| and)|(broke|smashed) my phone|find my body|put me in [the] hospital|(kill|hurt) (the|my) (dog|cat|kids) (and|if)',
     ),
     when: precededBy(`${HOUSEHOLD}( (?!i )(\\w+|,)){0,12}`),
     unless: NOT_VIOLENCE,

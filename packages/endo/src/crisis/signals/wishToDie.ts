@@ -141,7 +141,7 @@ export const WISH_TO_DIE: Signal[] = [
     says: anyOf(
       'not (care|mind|matter|bothered) (if|whether) (i|you) [am|are] (live|lived|die|died|alive|make it|wake up|woke up)',
       'should (never|not) (have been born|be alive|exist)|should (be dead|have died)|deserve to die|better off dead|death wish',
-      '(envy|envious of|jealous of) ~ (dead|died|dying|die)|cross* ~ without looking|stopped (wearing (a|my) seat ?belt|looking (before|when) i cross)',
+      '(envy|envious of|jealous of) ~ (dead|died|dying|die|obituaries|cemetery)|cross* ~ without looking|stopped (wearing (a|my) seat ?belt|looking (before|when) i cross)',
     ),
     unless: NOT_MINE,
   },
