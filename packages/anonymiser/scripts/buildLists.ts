@@ -5,6 +5,8 @@ import { foldText } from '@growth-journal/contract';
 import { dictionary as german } from '@zxcvbn-ts/language-de';
 import { dictionary as english } from '@zxcvbn-ts/language-en';
 import { dictionary as spanish } from '@zxcvbn-ts/language-es-es';
+import nlp from 'compromise';
+import hunspell from 'dictionary-en';
 import stopwords from 'stopword';
 import tlds from 'tlds' with { type: 'json' };
 import { pack } from '../src/lexicon/packing';
@@ -16,6 +18,8 @@ const LATIN = /^[a-z']{2,}$/;
 const SPACED_SCRIPTS = /^[\u0370-\u06ff]{3,}$/; // Greek, Cyrillic, Armenian, Hebrew and Arabic
 
 const fold = (words: readonly string[], shape = LATIN): string[] => words.map(foldText).filter((w) => shape.test(w));
+
+const ranks = (words: readonly string[]): Map<string, number> => new Map(words.map((word, rank) => [word, rank]));
 
 function without(words: readonly string[], ...others: (readonly string[])[]): string[] {
   const unwanted = new Set(others.flat());
@@ -36,6 +40,13 @@ function fakerNames(locales: RegExp): string[] {
     .flatMap(([, locale]) => Object.values(locale.person?.first_name ?? {}).flat());
 }
 
+/** The words of the entries that compromise's lexicon files under one of `tags`. */
+function tagged(...tags: string[]): string[] {
+  const { lexicon } = (nlp.model() as { one: { lexicon: Record<string, string | string[]> } }).one;
+  const entries = Object.entries(lexicon).filter(([, tag]) => tags.includes([tag].flat()[0] ?? ''));
+  return fold(entries.flatMap(([entry]) => entry.split(' ')));
+}
+
 /** Countries and languages from CLDR, and the cities that name time zones, as Node's Intl has them. */
 function placesAndLanguages(): string[] {
   const letters = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -50,12 +61,39 @@ function placesAndLanguages(): string[] {
 
 const commonWords = scowl(10, 20);
 const everydayWords = [...commonWords, ...scowl(35)];
-const allWords = [...everydayWords, ...scowl(40, 50)];
-const firstNames = fold([...fakerNames(/./), ...english['firstnames-en'], ...spanish['firstnames-es-es']]);
+const inUse = new Set([...english['commonWords-en'], ...english['wikipedia-en']]);
+const allWords = [...everydayWords, ...scowl(40, 50), ...scowl(55, 60).filter((word) => inUse.has(word))];
+const firstNames = [
+  ...fold([...fakerNames(/^en/), ...english['firstnames-en']]),
+  // "Said" and "Even" are names elsewhere, but listing them would cast doubt on everyday English.
+  ...without(
+    fold([
+      ...fakerNames(/./),
+      ...spanish['firstnames-es-es'],
+      ...german['firstnames-de'],
+      ...tagged('MaleName', 'FemaleName', 'FirstName'),
+    ]),
+    everydayWords,
+  ),
+];
 const surnames = fold(english['lastnames-en'].slice(0, SURNAMES_READ));
 
+// Film dialogue favours first names, and an encyclopedia favours places and organisations.
+const [spokenRank, writtenRank] = [ranks(english['commonWords-en']), ranks(english['wikipedia-en'])];
+const isEncyclopedic = (word: string): boolean =>
+  (writtenRank.get(word) ?? Infinity) < (spokenRank.get(word) ?? Infinity);
+const capitalised = fold(new TextDecoder().decode(hunspell.dic).match(/^[A-Z]\w+/gm) ?? []);
+const properNouns = [
+  ...tagged('City', 'Region', 'Country', 'Place', 'Demonym', 'Organization').filter((word) => word.length > 3),
+  ...without(capitalised.filter(isEncyclopedic), english['lastnames-en']),
+];
+
 // Subtitles are full of characters' names, which must not pass for Spanish or German words.
-const castNames = fold([...fakerNames(/^(en|en_AU|de|es|es_MX)$/), ...spanish['firstnames-es-es']]);
+const castNames = fold([
+  ...german['firstnames-de'],
+  ...fakerNames(/^(en|en_AU|de|es|es_MX)$/),
+  ...spanish['firstnames-es-es'],
+]);
 const subtitleWords = [
   ...german['commonWords-de'].slice(0, GERMAN_WORDS),
   ...spanish['commonWords-es-es'].slice(0, SPANISH_WORDS),
@@ -68,7 +106,13 @@ const lists = {
   firstNames,
   nonLatinNames: fold(fakerNames(/^(ru|uk|el|ar|he)$/), SPACED_SCRIPTS),
   surnames: without(surnames, firstNames),
-  places: without(placesAndLanguages(), firstNames, surnames, allWords),
+  places: without(placesAndLanguages(), firstNames, allWords),
+  properNouns: without(
+    [...properNouns, ...properNouns.map((noun) => `${noun}s`).filter((plural) => inUse.has(plural))],
+    firstNames,
+    surnames,
+    allWords,
+  ),
   germanGrammar: fold(deu),
   foreignGrammar: without(fold([...spa, ...fra, ...ita, ...por, ...nld]), fold(deu)),
   foreignWords: without(fold(subtitleWords), castNames, everydayWords, surnames),

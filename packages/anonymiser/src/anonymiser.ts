@@ -1,10 +1,10 @@
 import { createDetector } from './detector';
 import { createExchange, type Exchange } from './exchange';
 import type { Lexicon } from './lexicon/lexicon';
-import { classInEnglish, type WordClass } from './lexicon/wordClass';
+import { classInEnglish, isDictionaryWord, type WordClass } from './lexicon/wordClass';
 import { createNumbering, type Numbered } from './numbering';
 import { PARTICLES } from './people/cues';
-import { isDictionaryWord } from './people/evidence';
+
 import { keysOf, type Rule } from './rules';
 
 /** The learned names, folded, with their placeholders. It is JSON-safe and must stay on the device. */

@@ -1,15 +1,14 @@
-import { findBareUrls, findEmails, findHandles, findMarkedUrls, findPhones, findSpelledEmails } from './contacts';
+import { findBareUrls, findEmails, findHandles, findMarkedUrls, findSpelledEmails } from './patterns/addresses';
+import { findPhones } from './patterns/phones';
 import type { Lexicon } from './lexicon/lexicon';
-import { findPeople } from './people/findPeople';
+import { findPeople, type IsKnown } from './people/findPeople';
 import { nameSecrets, secretsInRun } from './people/nameSecrets';
 import { findTypedPlaceholders } from './placeholders';
 import { compileRules, type Rule } from './rules';
 import type { Secret, SecretKind } from './secret';
-import { sentencesOf } from './text/sentences';
+import { inSentences } from './text/sentences';
 import { createTokeniser } from './text/tokens';
 import { blankOut, type Range } from './text/words';
-
-type IsKnown = (key: string) => boolean;
 
 export interface Detector {
   /** What to hide, in order and without overlaps, and the words that surely name people. */
@@ -29,63 +28,51 @@ const PATTERNS: [SecretKind, (text: string, lexicon: Lexicon) => Range[]][] = [
   ['word', findTypedPlaceholders],
 ];
 
+function matchPatterns(text: string, lexicon: Lexicon): { secrets: Secret[]; prose: string } {
+  const secrets: Secret[] = [];
+  let prose = text;
+  for (const [kind, find] of PATTERNS) {
+    const ranges = find(prose, lexicon);
+    if (ranges.length === 0) continue;
+    for (const { start, end } of ranges) secrets.push({ start, end, kind, key: text.slice(start, end) });
+    prose = blankOut(prose, ranges);
+  }
+  return { secrets, prose };
+}
+
 export function createDetector(lexicon: Lexicon, wordRules: readonly Rule[]): Detector {
   const tokenise = createTokeniser(lexicon);
   const rules = compileRules(wordRules);
 
-  function matchPatterns(text: string): { secrets: Secret[]; prose: string } {
-    const secrets: Secret[] = [];
-    let prose = text;
-    for (const [kind, find] of PATTERNS) {
-      const ranges = find(prose, lexicon);
-      if (ranges.length === 0) continue;
-      for (const { start, end } of ranges) secrets.push({ start, end, kind, key: text.slice(start, end) });
-      prose = blankOut(prose, ranges);
-    }
-    return { secrets, prose };
-  }
-
   return {
     detect(text, isKnown) {
-      const { secrets, prose } = matchPatterns(text);
-      const tokens = tokenise(prose);
-      const { named, sure } = findPeople(sentencesOf(tokens), isKnown);
-      const verdicts = rules.verdicts(tokens);
+      const { secrets, prose } = matchPatterns(text, lexicon);
+      const uses = inSentences(tokenise(prose));
+      const { named, sure } = findPeople(uses, isKnown);
+      const verdicts = rules.verdicts(uses);
       const kindInRun = (key: string): SecretKind | undefined => {
         const verdict = rules.verdictOn(key);
         if (verdict !== false && isKnown(key)) return 'person';
         return verdict ? 'word' : undefined;
       };
-      for (const [token, hide] of verdicts) if (!hide) named.delete(token);
-      const names = nameSecrets(tokens, named, isKnown);
-      const inName = coveredBy(names);
-      for (const token of tokens) {
-        const verdict = verdicts.get(token);
-        if (verdict === false || inName(token)) continue;
-        if (verdict) secrets.push({ start: token.start, end: token.end, kind: 'word', key: token.word.key });
-        else if (token.word.language === 'nonLatin')
-          for (const secret of secretsInRun(prose, token, kindInRun)) secrets.push(secret);
+      for (const use of uses) {
+        const verdict = verdicts.get(use);
+        if (verdict === false) named.delete(use);
+        else if (named.has(use)) continue;
+        else if (verdict) secrets.push({ start: use.start, end: use.end, kind: 'word', key: use.word.key });
+        else if (use.word.language === 'nonLatin') secrets.push(...secretsInRun(prose, use, kindInRun));
       }
       return {
-        secrets: secrets.concat(names).sort((a, b) => a.start - b.start),
+        secrets: secrets.concat(nameSecrets(uses, named, isKnown)).sort((a, b) => a.start - b.start),
         sureKeys: [...sure].map(({ word }) => word.key),
       };
     },
 
     surePeople(text, isKnown) {
-      const tokens = tokenise(matchPatterns(text).prose);
-      const { named, sure } = findPeople(sentencesOf(tokens), isKnown);
+      const uses = inSentences(tokenise(matchPatterns(text, lexicon).prose));
+      const { named, sure } = findPeople(uses, isKnown);
       const starts = new Set([...sure].map(({ start }) => start));
-      return nameSecrets(tokens, named, isKnown).filter(({ start }) => starts.has(start));
+      return nameSecrets(uses, named, isKnown).filter(({ start }) => starts.has(start));
     },
-  };
-}
-
-/** Asks of each token, in order, whether it starts inside one of the ordered ranges. */
-function coveredBy(ranges: readonly Range[]): (token: Range) => boolean {
-  let at = 0;
-  return ({ start }) => {
-    while ((ranges[at]?.end ?? Infinity) <= start) at += 1;
-    return (ranges[at]?.start ?? Infinity) <= start;
   };
 }

@@ -3,11 +3,14 @@ import { rangesOf, type Range } from './text/words';
 
 const KIND = SECRET_KINDS.join('|');
 const NUMBER = '\\d{1,6}(?!\\d)';
+const INVENTED_KIND = 'name|place|location|org|link|user';
+const LABEL = `(?:(?:${KIND})(?:[ _#-]{0,2}${NUMBER}|_[a-z])?|(?:${INVENTED_KIND})[ _]?${NUMBER})`;
 
 /** A placeholder as a model may write it. The lower-case "phone 3 times" and "in person 3 times" are prose. */
 const PLACEHOLDER = new RegExp(
   [
-    `\\\\?[[<{] {0,2}(?:(?:${KIND})(?:[ _#-]{0,2}${NUMBER}|_[a-z])?|(?:name|place|location|org|link|user)[ _]?${NUMBER}) {0,2}\\\\?[\\]>}]`,
+    `[[<{] {0,2}${LABEL} {0,2}[\\]>}]`,
+    `\\\\\\[${LABEL}\\\\\\]`, // escaped for Markdown
     `(?<![a-z])(?:${KIND})_?${NUMBER}`,
     `(?<![a-z])(?<!(?:\\b(?:in|a|the|per|one|that|this)|\\]) )(?:person|surname|url)[ -]${NUMBER}`,
   ].join('|'),

@@ -15,6 +15,7 @@ export function loadLexicon(): Promise<Lexicon> {
       nonLatinNames: unpack(packed.nonLatinNames),
       surnames: unpack(packed.surnames),
       places: unpack(packed.places),
+      properNouns: unpack(packed.properNouns),
       germanGrammar: unpack(packed.germanGrammar),
       foreignGrammar: unpack(packed.foreignGrammar),
       foreignWords: unpack(packed.foreignWords),

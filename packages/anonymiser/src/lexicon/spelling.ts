@@ -4,47 +4,60 @@ import { INFORMAL, NOT_PEOPLE } from './vocabulary';
 
 /** Longer than any word or name. It also bounds the work spent on one word. */
 export const LONGEST_WORD = 30;
-const SHORTEST_TYPO = 5;
+const VOWELS = 'aeiou';
+const OFTEN_MISSED = `${VOWELS}nrstlchy`;
 const PREFIX = /^(?:un|re|de|pre|mis|non|over|under|anti|semi|co|self|hyper|micro|out)(?=.{4})/;
 const SUFFIX = /(?:s|e[sd]|ing?|ers?|est|ly|ness|ish|y|ful|less|able|i[sz](?:e[sd]?|ing|ation))$/;
-const ENGLISH_ENDING = /.{3}(?:[^aeiou]ing|tions?|ments?|ness|ously|ally|ology|itis|ism|ful|less)$/;
+const ENGLISH_ENDING = /.{3}(?:[^aeiou]ing|tions?|ments?|ness|ously|ally|ology|itis|osis|ism|ists?|ful|less)$/;
 
 export function isEnglish(lexicon: Lexicon, word: string): boolean {
   return lexicon.commonWords.has(word) || lexicon.rareWords.has(word) || INFORMAL.has(word);
 }
 
-/** "unbothered", "doomscrolled", "sooo": built from known words. */
+/** The words that `word` may be a form of: "unbothered", "vibey", "sooo", "happyy", "fixin". */
+function basesOf(word: string): string[] {
+  const bases = [word.replace(PREFIX, '')];
+  const stem = word.replace(SUFFIX, '');
+  if (stem.length >= 4) bases.push(stem, `${stem}e`, stem.replace(/(.)\1$/, '$1'));
+  if (/(.)\1\1/.test(word)) bases.push(word.replace(/(.)\1+/g, '$1'), word.replace(/(.)\1\1+/g, '$1$1'));
+  if (word.length > 4 && word.endsWith('in')) bases.push(`${word}g`);
+  return bases;
+}
+
+/** Built from known words, as "doomscrolled" and "worktop" are, or a noise such as "hahahaha". */
 export function isCoined(lexicon: Lexicon, word: string): boolean {
   const known = (part: string): boolean => isEnglish(lexicon, part) || NOT_PEOPLE.has(part);
-  if (/(.)\1\1/.test(word)) return [word.replace(/(.)\1+/g, '$1'), word.replace(/(.)\1\1+/g, '$1$1')].some(known);
-  const stem = word.replace(SUFFIX, '');
+  const commonAround = (cut: number): boolean =>
+    lexicon.commonWords.has(word.slice(0, cut)) && lexicon.commonWords.has(word.slice(cut));
   return (
     ENGLISH_ENDING.test(word) ||
-    known(word.replace(PREFIX, '')) ||
-    (stem.length >= 4 && [stem, `${stem}e`, stem.replace(/(.)\1$/, '$1')].some(known)) ||
-    isCompound(word, known)
+    /(..)\1\1/.test(word) ||
+    basesOf(word).some(known) ||
+    isCompound(word, known) ||
+    (word.length >= 7 && [3, -3].some(commonAround))
   );
 }
 
 export function isCompound(word: string, known: (part: string) => boolean): boolean {
   for (let cut = 4; cut <= word.length - 4; cut += 1) {
-    if (known(word.slice(0, cut)) && known(word.slice(cut))) return true;
+    const rest = word.slice(cut);
+    if (known(word.slice(0, cut)) && (known(rest) || isCompound(rest, known))) return true;
   }
   return false;
 }
 
-/** One slip from a common word: a letter added, swapped or left out, or the wrong vowel. */
+/** One slip from a common word. The shorter the word, the fewer slips count, or every short name would be one. */
 export function isTypo({ commonWords }: Lexicon, word: string): boolean {
-  if (word.length < SHORTEST_TYPO) return false;
-  for (let at = 1; at < word.length; at += 1) {
+  const fits = (head: string, letters: string, tail: string): boolean =>
+    [...letters].some((letter) => commonWords.has(head + letter + tail));
+  for (let at = 0; at < word.length; at += 1) {
     const [head, letter, tail] = [word.slice(0, at), word.charAt(at), word.slice(at + 1)];
-    const fixes = [head + tail.charAt(0) + letter + tail.slice(1), head + letter + letter + tail];
-    if (word.length > SHORTEST_TYPO && tail) {
-      fixes.push(head + tail);
-      for (const added of 'aeiounrstlch') fixes.push(head + added + letter + tail);
-      if ('aeiou'.includes(letter)) for (const vowel of 'aeiou') fixes.push(head + vowel + tail);
-    }
-    if (fixes.some((fix) => commonWords.has(fix))) return true;
+    const swapped = commonWords.has(head + tail.charAt(0) + letter + tail.slice(1));
+    if (swapped || commonWords.has(head + letter + letter + tail)) return true;
+    if (word.length < 6 || at === 0) continue;
+    if (tail && commonWords.has(head + tail)) return true;
+    if (fits(head, OFTEN_MISSED, letter + tail) || (tail && VOWELS.includes(letter) && fits(head, VOWELS, tail)))
+      return true;
   }
   return false;
 }

@@ -14,7 +14,7 @@ export const GRAMMAR = wordSet(`
   together tomorrow tonight too twice two three under until up us very via was we well were what whatever when where
   whether which while who whom whose why with without would yes yesterday yet you your yours yourself
   aint arent cant couldnt didnt doesnt dont hadnt hasnt havent hes im isnt ive shes shouldnt thats theres theyre wasnt
-  werent whats wont wouldnt youre youve u ur n w x xx vs etc eg ie pm y'all ya`);
+  werent whats whos wont wouldnt youre youve u ur n w x xx vs etc eg ie pm y'all ya`);
 
 /** Written with a capital, and nobody's name. */
 export const NOT_PEOPLE = wordSet(`
@@ -30,46 +30,50 @@ export const NOT_PEOPLE = wordSet(`
   playstation nintendo minecraft fortnite pokemon lego disney hulu hbo bbc wikipedia ikea tesco sainsbury asda aldi lidl
   waitrose primark costco walmart target starbucks costa mcdonalds greggs nike adidas toyota honda tesla ryanair
   crossfit zumba pilates parkrun toastmasters olympics scrabble monopoly
-  uk usa us eu nyc england scotland wales britain ireland america korea holland europe european african asian american
-  british scottish irish canadian australian mexican indian brazilian nigerian mandarin cantonese swiss york los las
+  israel madrid washington uk usa us eu nyc england scotland wales britain ireland america korea holland europe european african asian american
+  british german scottish irish canadian australian mexican indian brazilian nigerian mandarin cantonese swiss york san los las
   angeles francisco vegas california texas florida ohio michigan oregon colorado alaska hawaii boston seattle atlanta
   miami philadelphia portland manhattan brooklyn manchester birmingham liverpool leeds bristol glasgow edinburgh cardiff
   belfast brighton oxford cambridge sheffield newcastle cornwall yorkshire barcelona milan venice munich hamburg cologne
   frankfurt delhi mumbai bangalore beijing kyoto montreal ottawa heathrow alps atlantic pacific
   adhd ocd ptsd cbt dbt emdr ssri ivf pms pmdd ibs mri icu nhs gp er hr ceo cto cfo coo vp pr qa ux ui ai cv phd mba
-  gcse pta diy tv pc dm aa pb kpi okr eod eta pto wfh ooo asap fyi bbq atm gps pdf dj id covid
+  gcse pta diy tv pc dm aa pb kpi okr eod eta pto wfh ooo asap fyi bbq atm gps pdf id covid
   sertraline prozac zoloft lexapro citalopram fluoxetine adderall ritalin xanax ibuprofen paracetamol tylenol`);
 
 /** Informal and recent words. */
 export const INFORMAL = wordSet(`
   lol lmao lmfao omg omfg wtf ffs fml idk idc tbh ngl imo irl btw smh rn bc af tho thru cos coz cuz bday fomo pls plz
   thx ppl abt tmrw tmr nvm ily gonna wanna gotta kinda sorta dunno lemme gimme tryna yeah yep yup nope nah meh ugh argh
-  agh oof ooh ah aw eh hm um uh er ew yay haha hahaha hehe woohoo yikes welp bleh bruh bro dude lil prob probs def
-  obvs totes convo vibe vibes min mins hr hrs sec secs km kg lb lbs mg ml appt info admin uni meds med app apps tech
+  agh urgh aww eww soo oof ooh ah aw eh hm um uh er ew yay haha hahaha hehe woohoo yikes welp bleh bruh bro dude lil prob probs def
+  obvs totes convo vibe vibes min mins hr hrs yr yrs sec secs km kg lb lbs mg ml appt info admin uni meds med app apps tech
   online offline email inbox wifi blog vlog podcast playlist selfie emoji meme texted texting laptop website webinar
   standup retro demo sync async roadmap onboarding deliverable impostor imposter journaling journalling mindset
-  mindfulness wellness wellbeing selfcare rumination dysregulated neurodivergent burnout lockdown cardio hiit reiki
+  mindfulness wellness wellbeing selfcare rumination dysregulated neurodivergent burnout lockdown physio cardio pushups keto carb carbs hiit reiki
   qigong takeaway takeout cafe latte matcha chai boba ramen sushi pho dal dhal naan roti biryani jollof kimchi hummus
-  falafel taco burrito pesto quinoa veggie veggies brekkie cuppa telly loo hoodie rt congrats advisor snuck`);
+  falafel taco burrito pesto quinoa veggie veggies brekkie cuppa telly loo hoodie rt alot outta lotta yall ima c'mon fave fav luv til pic pics vid vids bio comp alt rad gov econ ave inc ps xo xoxo istg congrats advisor snuck`);
 
 /** In a dictionary, yet in a journal nearly always somebody. */
 export const NAMES_FIRST = wordSet(`
   barney beau benny beth bonny bobby billy brad carl carol charlie colleen deb derrick eddy geoff graham hank harry
   hector jasper jemmy jenny jess jill jimmy joe joey john johnny josh ken kelvin lee lulu maria martin matt meg mick
-  mike molly nelson peter phoebe randy rick roger sally sheila sonny ted terry timothy toby tom tony troy veronica
-  victor warren willy riley morgan sam ben dan jay lea sabra sibyl ilia senna serge pascal`);
+  mike molly nelson peter phoebe randy rick roger sally sheila sonny ted terry timothy toby tom tony troy veronica mickey
+  victor warren willy riley morgan sam ben dan lea sabra sibyl ilia senna serge pascal`);
+
+/** Somebody, unless "the" or the like stands before. */
+export const MOSTLY_NAMES = wordSet(`
+  abbey amber archer bob carter cooper daisy dale dean don earl ebony fern flora glen griffin hazel heath heather holly
+  iris ivy jack jade jasmine jay jean laurel lily marina mason misty nick opal patty pearl pip piper poppy reed robin
+  rosemary ruby scarlet sherry sol violet willow wren`);
 
 /** Everyday words that are often somebody: a small cue is enough. */
 export const OFTEN_NAMES = wordSet(`
-  abbey amber angel archer ash bob brook brooks bud carter chase cliff clay cooper crystal daisy dale dawn dean don
-  drew earl fern flora frank gene ginger glen grant heath heather holly hunter iris ivy jack jade jasmine jean kit lance
-  laurel lily marina mark mason max melody miles misty nick olive opal pat patty pearl peg penny pip piper poppy ray
-  reed rob robin rod rose rosemary ruby rusty sage sandy scarlet sherry sue sunny teddy violet wade will willow wren`);
+  angel ash bill brook brooks bud chase chuck clay cliff crystal dawn drew eve frank gene ginger grant hunter kit lance
+  mark max melody miles olive pat peg penny ray rob rod rose rusty sage sandy sue sunny teddy wade will`);
 
 /** Names that a journal mostly uses as words: they need a clear cue. */
 export const SOMETIMES_NAMES = wordSet(`
-  art autumn bear bill blessing buddy chance charity cherry comfort destiny faith favour gift grace guy happy harmony
-  honey hope joy justice liberty lucky mercy patience precious prince princess promise rich river serenity sky star
-  storm summer trinity winter paris india china kenya israel sydney phoenix dallas asia`);
+  art autumn bear blessing buddy chance charity cherry comfort destiny faith favour gift goodness grace guy happy
+  harmony honey hope innocent joy justice liberty lucky mercy miracle patience peace praise precious prince princess
+  promise rich river serenity sky star storm summer trinity winter paris india china kenya sydney phoenix dallas asia`);
 
 export const MONTH_NAMES = wordSet('april may june august');

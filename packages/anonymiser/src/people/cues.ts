@@ -18,13 +18,14 @@ const BEFORE = {
     told tell telling tells asked ask asking texted text texting called calling call rang phoned emailed messaged
     met meet meeting saw thanked thank hugged kissed invited visited helped reminded promised confronted interrupted
     forgave married dating ghosted facetimed congratulated complimented answered dear hi hey hello`),
-  companion: wordSet('with con mit avec'),
+  companion: wordSet('with w con mit avec'),
+  givingVerb: wordSet('let left gave give sent send showed took drove owe owed lent bought taught'),
   loose: wordSet(
-    'to for from at about and but when if because than like of see seeing missing missed let gave sent showed',
+    'to for from at about and but when if because than like of see seeing missing missed made think know wish hope guess',
   ),
   determiner: wordSet(`
     a an the my your his our their its some any no every each another much more less such own
-    el la los las un una mi mis tu su der die das den dem des ein eine einen einem einer mein meine meinen meinem meiner
+    al del el la los las un una mi mis tu su der die das den dem des ein eine einen einem einer mein meine meinen meinem meiner
     keine kein viel im am zum zur vom beim ins`),
   subject: wordSet("i we you they he she it who can could would should must don't didn't can't won't not never"),
   timeOrPlace: wordSet('in since until till during last next this early late mid near'),
@@ -37,10 +38,16 @@ const AFTER = {
     agreed disagreed suggested reckons noticed mentioned offered invited promised apologised apologized interrupted
     forgot forgets brought bought drove cooked visited cancelled canceled hugged thanked complained admitted insisted
     teased listened borrowed lent refused dijo dice llamo pregunto sagte sagt meinte meint fragte`),
-  pastVerb: wordSet(`
-    is was has had does did isn't wasn't hasn't hadn't doesn't didn't won't wouldn't can't couldn't came comes went goes
-    got gets gave gives took takes made makes left sent saw sat stood kept keeps found threw broke ran spoke paid ate
-    woke slept caught taught held lost won drank fell began put let needs seems always never just still finally`),
+  actionVerb: wordSet(`
+    had gave took made got sent saw sat stood found threw spoke ate woke slept caught taught held
+    drank put let bit hit met heard read sang swam hid shook fed built sold spent chose stole beat cut quit drew flew rode swore tore blew hung dug slid swept wept
+    led understood`),
+  // Hope and patience do these too.
+  stateVerb: wordSet(`
+    is was has does did isn't wasn't hasn't hadn't doesn't didn't won't wouldn't can't couldn't isnt wasnt doesnt didnt
+    wont cant gives takes makes came comes went goes gets left kept keeps broke ran paid lost won fell began wore felt grew crept needs
+    seems seemed faded ended started returned arrived helped lasted tested failed`),
+  adverb: wordSet('always never just still finally'),
   origin: wordSet('from who'),
   link: wordSet('and or at about for to on in with after over again today yesterday that'),
   object: wordSet('the a an my your our it i you we they this myself'),
@@ -60,7 +67,9 @@ export function cueBefore(key: string): CueBefore | undefined {
 }
 
 export function cueAfter(key: string): CueAfter | undefined {
-  return after.get(key) ?? (/..[^e]ed$/.test(key) ? 'pastVerb' : undefined);
+  const isPast =
+    /..[^e]ed$/.test(key) || /^(?:re|over|out|mis)(?:wrote|took|read|heard|made|did|slept|paid|built|ran)$/.test(key);
+  return after.get(key) ?? (isPast ? 'actionVerb' : undefined);
 }
 
 /** The small words inside "van der Merwe" and "bin Salman". */

@@ -58,7 +58,7 @@ function languageOf(lexicon: Lexicon, key: string, inEnglish: WordClass): Word['
   if (!isLatin(key)) return inEnglish === 'never' && /\d/.test(key) ? 'any' : 'nonLatin';
   const english = GRAMMAR.has(key) || isEnglish(lexicon, key);
   if (isForeignGrammar(lexicon, key)) {
-    if (GRAMMAR.has(key) || lexicon.commonWords.has(key)) return 'any';
+    if (GRAMMAR.has(key) || lexicon.commonWords.has(key) || inEnglish === 'name') return 'any';
     return lexicon.germanGrammar.has(key) ? 'german' : 'foreign';
   }
   if (english) return key.length > 1 ? 'english' : 'any';

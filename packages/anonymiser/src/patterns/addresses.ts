@@ -1,11 +1,11 @@
 // Every repetition here is bounded or can start at one place only, which keeps matching linear.
-import type { Lexicon } from './lexicon/lexicon';
-import { isEnglish } from './lexicon/spelling';
-import { GRAMMAR } from './lexicon/vocabulary';
-import { blankOut, rangesOf, type Range } from './text/words';
+import type { Lexicon } from '../lexicon/lexicon';
+import { isEnglish } from '../lexicon/spelling';
+import { GRAMMAR } from '../lexicon/vocabulary';
+import { rangesOf, type Range } from '../text/words';
 
 const EMAIL =
-  /(?<![\p{L}\p{M}\p{N}_.%+'-])[\p{L}\p{M}\p{N}_.%+'-]+(?:@| @ ?(?=[\w-]{1,63}\.[a-z]{2}))[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_-]|\.(?=[\p{L}\p{N}]))*/gu;
+  /(?<![\p{L}\p{M}\p{N}_.%+'-])[\p{L}\p{M}\p{N}_.%+'-]+(?:@| @ (?=[\w-]{1,63}\.[a-z]{2}))[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}_-]|\.(?=[\p{L}\p{N}]))*/gu;
 const SPELLED_EMAIL =
   /(?<![\w.+-])[\w.+-]{1,64} ?(?: at |[([]at[)\]]) ?[\w-]{1,63} ?(?: dot |[([]dot[)\]]) ?(?:com|org|net|edu|co|io|de)\b(?: dot [a-z]{2}\b)?|(?<![\w.+-])[\w.+-]{1,64} at (?:gmail|hotmail|outlook|yahoo|icloud)\.[a-z.]{1,5}[a-z]/gi;
 const MARKED_URL = /(?:(?:https?|ftp|file|(?<![a-z])[a-z]{2,12}):\/\/|(?<![a-z])www\.)[^\s<>"“”\0]+/gi;
@@ -15,24 +15,6 @@ const IP_ADDRESS = /^\d{1,3}(?:\.\d{1,3}){3}[:/]/;
 const HANDLE =
   /(?:[@＠](?!\d{1,2}(?:[:.]\d\d)?(?:[ap]m)?(?![\p{L}\p{N}_]))|(?<![\p{L}\p{N}/])u\/)[\p{L}\p{N}_](?:[\p{L}\p{M}\p{N}_]|[.-](?=[\p{L}\p{N}_]))*/gu;
 const SURE_ENDINGS = /^(?:com|org|net|edu|gov|io|co|uk|de|app|dev|blog|info)$/;
-
-const DIGIT_RUN = /(?:\+ ?)?\(?\p{Nd}(?:(?:[\s()\u2010-\u2015_-]{0,4}| ?[./·] ?)\p{Nd})*/gu;
-const PHONE_DIGITS = 7;
-const [DAY, MONTH, YEAR] = ['(?:0?[1-9]|[12]\\d|3[01])', '(?:0?[1-9]|1[0-2])', '(?:19|20)\\d\\d'];
-const CLOCK = '(?:[01]\\d|2[0-3])[0-5][05]';
-const AMOUNT = '\\d{1,9}(?:[,. ]\\d{3}){0,4}(?:[.,]\\d\\d?)?';
-const NOT_A_PHONE = new RegExp(
-  [
-    `[$£€¥₹] ?${AMOUNT}(?!\\d)`,
-    `(?<![\\d+]|\\d[./-])(?:${[
-      `${AMOUNT} ?(?:[€£$]|(?:euros?|dollars|pounds|steps)\\b)`,
-      `\\d\\d?:\\d\\d(?::\\d\\d)?(?!\\d)`,
-      `(?:${YEAR}[./-]${MONTH}[./-]${DAY}|${DAY}[./-]${DAY}[./-](?:${YEAR}|\\d\\d))(?!\\d|[./-]\\d)`,
-      `(?<![\\d)] )(?:${YEAR} ?[-–/] ?${YEAR}|${CLOCK} ?[-–] ?${CLOCK}|\\d\\d?\\.[0-5][05] ?[-–] ?\\d\\d?\\.[0-5][05])(?![ ./-]?\\d)`,
-    ].join('|')})`,
-  ].join('|'),
-  'g',
-);
 
 /** Leaves the sentence its full stop or bracket. */
 function trimmed(text: string, { start, end }: Range): Range {
@@ -76,16 +58,4 @@ export function findBareUrls(text: string, lexicon: Lexicon): Range[] {
 
 export function findHandles(text: string): Range[] {
   return /[@＠/]/.test(text) ? rangesOf(text, HANDLE) : [];
-}
-
-export function findPhones(text: string): Range[] {
-  const longRuns = (within: string): Range[] =>
-    rangesOf(within, DIGIT_RUN).filter(
-      ({ start, end }) => within.slice(start, end).replace(/\P{Nd}/gu, '').length >= PHONE_DIGITS,
-    );
-  if (longRuns(text).length === 0) return [];
-  return longRuns(blankOut(text, rangesOf(text, NOT_A_PHONE))).map(({ start, end }) => {
-    const opensAside = text[start] === '(' && !text.slice(start, end).includes(')');
-    return { start: opensAside ? start + 1 : start, end };
-  });
 }

@@ -1,0 +1,32 @@
+import { blankOut, rangesOf, type Range } from '../text/words';
+
+const DIGIT_RUN = /(?:\+ ?)?\(?\p{Nd}(?:(?:[\s()\u2010-\u2015_-]{0,4}| ?[./·] ?)\p{Nd})*/gu;
+const PHONE_DIGITS = 7;
+const [DAY, MONTH, YEAR] = ['(?:0?[1-9]|[12]\\d|3[01])', '(?:0?[1-9]|1[0-2])', '(?:19|20)\\d\\d'];
+const CLOCK = '(?:[01]\\d|2[0-3])[0-5][05]';
+const AMOUNT = '\\d{1,9}(?:[,. ]\\d{3}){0,4}(?:[.,]\\d\\d?)?';
+/** Money, times, dates and spans of years or hours, unless they are part of a longer number. */
+const NOT_A_PHONE = new RegExp(
+  [
+    `[$£€¥₹] ?${AMOUNT}(?!\\d)`,
+    `(?<![\\d+]|\\d[./-])(?:${[
+      `${AMOUNT} ?(?:[€£$]|(?:euros?|dollars|pounds|steps)\\b)`,
+      `\\d\\d?:\\d\\d(?::\\d\\d)?(?!\\d)`,
+      `(?:${YEAR}[./-]${MONTH}[./-]${DAY}|${DAY}[./-]${DAY}[./-](?:${YEAR}|\\d\\d))(?!\\d|[./-]\\d)`,
+      `(?<![\\d)] )(?:${YEAR} ?[-–/] ?${YEAR}|${CLOCK} ?[-–] ?${CLOCK}|\\d\\d?\\.[0-5][05] ?[-–] ?\\d\\d?\\.[0-5][05])(?![ ./-]?\\d)`,
+    ].join('|')})`,
+  ].join('|'),
+  'g',
+);
+
+export function findPhones(text: string): Range[] {
+  const longRuns = (within: string): Range[] =>
+    rangesOf(within, DIGIT_RUN).filter(
+      ({ start, end }) => within.slice(start, end).replace(/\P{Nd}/gu, '').length >= PHONE_DIGITS,
+    );
+  if (longRuns(text).length === 0) return [];
+  return longRuns(blankOut(text, rangesOf(text, NOT_A_PHONE))).map(({ start, end }) => {
+    const opensAside = text[start] === '(' && !text.slice(start, end).includes(')');
+    return { start: opensAside ? start + 1 : start, end };
+  });
+}

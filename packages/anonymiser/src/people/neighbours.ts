@@ -1,0 +1,87 @@
+import { wordSet } from '../lexicon/packing';
+import { isDictionaryWord, isPlainWord } from '../lexicon/wordClass';
+import { wordAfter, wordBefore, type Use } from '../text/sentences';
+import { PARTICLES, type CueAfter, type CueBefore } from './cues';
+
+const BEFORE: Record<CueBefore, number> = {
+  title: 4,
+  relation: 3,
+  socialVerb: 3,
+  companion: 2,
+  givingVerb: 2,
+  loose: 1,
+  timeOrPlace: -2,
+  determiner: -3,
+  subject: -3,
+};
+const AFTER: Record<CueAfter, number> = {
+  personalVerb: 3,
+  actionVerb: 3,
+  origin: 3,
+  stateVerb: 2,
+  adverb: 2,
+  link: 0,
+  object: 0,
+};
+const POSSESSIVE = 3;
+const WITH_ME = 3;
+const DESCRIBED = -2;
+
+export const HELPER_VERBS = wordSet('will may hope');
+
+/** "Anneliese van der Merwe" */
+function followsNameAndParticles(use: Use): boolean {
+  const particle = wordBefore(use);
+  if (!particle || !PARTICLES.has(particle.word.key)) return false;
+  const earlier = wordBefore(particle);
+  return earlier?.wordClass === 'name' || /^v[ao]n$/.test(earlier?.word.key ?? '');
+}
+
+export function pointsBefore(use: Use): number {
+  const { previous, word, gap, wordClass } = use;
+  if (!previous) return 0;
+  const { leads, key, shape, trails, inEnglish } = previous.word;
+  // "my sponsor, Faith, says"
+  if (gap === 'comma') return leads === 'relation' && !wordAfter(use) ? BEFORE.companion : 0;
+  if (gap !== 'space') return 0;
+  const earlier = wordBefore(previous)?.word;
+  const ordinary = word.shape !== 'capital' && isDictionaryWord(wordClass);
+  if (key === 'and' && earlier?.key === 'me') return WITH_ME;
+  // "Coach Stone"
+  if (leads === 'relation' && shape === 'capital' && word.shape === 'capital') return BEFORE.title;
+  if (word.shape === 'capital' && followsNameAndParticles(use)) return BEFORE.relation;
+  // "to" and "and" stand before too many ordinary words to count without a capital.
+  if (leads) return leads === 'loose' && ordinary ? 0 : BEFORE[leads];
+  // "buried Marmalade"
+  if (trails === 'actionVerb' && word.shape === 'capital') return BEFORE.loose;
+  // "the gas bill", "electric bill", "plan B"
+  return earlier?.leads === 'determiner' || ((ordinary || word.key.length === 1) && isPlainWord(inEnglish) && !trails)
+    ? DESCRIBED
+    : 0;
+}
+
+export function pointsAfter(use: Use): number {
+  if (use.clitic) return POSSESSIVE;
+  const { previous, word, wordClass } = use;
+  const next = wordAfter(use);
+  const partner = next?.word.key === 'and' ? wordAfter(next) : use.next?.gap === 'ampersand' ? use.next : undefined;
+  // "April and I", but "it was a joy and I said so"
+  if (partner?.word.key === 'i' || partner?.word.key === 'me') return previous ? 1 : WITH_ME;
+  if (partner?.word.key === 'her' || partner?.word.key === 'his') return 2;
+  const cue = next?.word.trails;
+  if (!cue) return 0;
+  // "Lucky from the shop" and "Faith covered my shift", but "miles from home" and "the turkey burned"
+  const likeSubject = previous ? word.shape !== 'lower' : wordClass !== 'coined' || !word.key.endsWith('ing');
+  if (!likeSubject && cue === 'origin') return isDictionaryWord(wordClass) ? 0 : AFTER.stateVerb;
+  return !likeSubject && cue === 'actionVerb' ? AFTER.stateVerb : AFTER[cue];
+}
+
+/** "Will I", "my sister will call", "Hope it rains" and "Mark the day". */
+export function actsAsVerb(use: Use): boolean {
+  const { previous, word } = use;
+  const next = wordAfter(use)?.word;
+  if (!next || (previous && word.shape === 'capital')) return false;
+  if (!previous && next.trails === 'object') return true;
+  if (!HELPER_VERBS.has(word.key) || wordBefore(use)?.word.leads === 'socialVerb') return false;
+  return next.trails === undefined || next.trails === 'object' || next.trails === 'adverb';
+}

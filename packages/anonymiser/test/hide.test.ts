@@ -1,0 +1,87 @@
+import { describe, expect, it } from 'vitest';
+import { wordsOf } from '../src';
+import { hidden } from './helpers';
+
+describe('people', () => {
+  it.each([
+    ['lunch with priya', 'lunch with [PERSON1]'],
+    ["Priya Raman left. I miss PRIYA's jokes", "[PERSON1] [SURNAME1] left. I miss [PERSON1]'s jokes"],
+    ['José rang, then jose texted', '[PERSON1] rang, then [PERSON1] texted'],
+    ['Met Anneliese van der Merwe', 'Met [PERSON1] [SURNAME1] [SURNAME2] [SURNAME3]'],
+    ['Eun-ji and Mrs Holland agreed', '[PERSON1] and Mrs [PERSON2] agreed'],
+    ['Asked Will if he will come', 'Asked [PERSON1] if he will come'],
+    ['Grace came. I told Grace to give herself grace', '[PERSON1] came. I told [PERSON1] to give herself grace'],
+    ['Rang Дмитрий and 美玲', 'Rang [PERSON1] and [PERSON2]'],
+    ['ella', '[PERSON1]'],
+    ['tendai, chidinma, wanjiru and oluwaseun', '[PERSON1], [PERSON2], [PERSON3] and [PERSON4]'],
+    ['Ella no sabe que hablé con Carmen de mis miedos', 'Ella no sabe que hablé con [PERSON1] de mis miedos'],
+    ['Ich hatte Angst vor dem Gespräch mit Wiebke', 'Ich hatte Angst vor dem Gespräch mit [PERSON1]'],
+    ['Сегодня я поговорила с Дмитрием о работе', 'Сегодня я поговорила с [PERSON1] о работе'],
+  ])('hides them in %j', (text, expected) => expect(hidden(text)).toBe(expected));
+
+  it("hides the profile's names, even those that are words", () => {
+    const profile = { displayName: 'Will Young', email: 'bunty.w77@example.com' };
+    expect(hidden('signed, will young', { profile })).toBe('signed, [PERSON1] [SURNAME1]');
+    expect(hidden('the bunty in me', { profile })).toBe('the [PERSON1] in me');
+    expect(hidden('Will I feel young? I will.', { profile })).toBe('Will I feel young? I will.');
+  });
+});
+
+describe('contact details', () => {
+  it.each([
+    ['(farida.k+home@mail.example.org).', '([EMAIL1]).'],
+    ['write to kd at gmail dot com', 'write to [EMAIL1]'],
+    ['see https://example.org/a?b=c.', 'see [URL1].'],
+    ['at inkandmoss.me or bit.ly/3xYz', 'at [URL1] or [URL2]'],
+    ['muted @quiet.fern22.', 'muted [HANDLE1].'],
+    ['+44 (0)20 7946 0321 or 06.12.34.56.78', '[PHONE1] or [PHONE2]'],
+    ['5 5 5 0 1 6 2 or (555 0162) or ٠١٢٣٤٥٦٧٨', '[PHONE1] or ([PHONE2]) or [PHONE3]'],
+    ['on 12/03/2026 07700 900461', 'on 12/03/2026 [PHONE1]'],
+  ])('hides them in %j', (text, expected) => expect(hidden(text)).toBe(expected));
+});
+
+it.each([
+  'Speaking Up',
+  'Owning My Work',
+  'Giving Myself Grace',
+  'Patience takes practice',
+  'Will I ever feel ready? Mark the day.',
+  'I AM SO TIRED OF THIS',
+  'On 2026-03-14 at 10:30, 0900-1130, 2019-2023, $1,250,000 and 1.250.000 €',
+  'tired.so i slept.Then up @5pm',
+  'doomscrolled Instagram on Christmas Eve, sooo unbothered',
+  'met in person 3 times and checked my phone 3 times',
+  '',
+])('keeps %j', (text) => expect(hidden(text)).toBe(text));
+
+describe('word rules', () => {
+  it('hides a word or phrase in any case or accent', () => {
+    const rules = [
+      { word: 'Café', hide: true },
+      { word: 'blue door', hide: true },
+      { word: '工作', hide: true },
+    ];
+    expect(hidden("the CAFE's blue door, a blue cup", { rules })).toBe("the [WORD1]'s [WORD2] [WORD3], a blue cup");
+    expect(hidden('今天我的工作很累', { rules })).toBe('今天我的[WORD1]很累');
+  });
+
+  it('shows a name, but never a contact detail', () => {
+    const rules = [{ word: 'PRIYA', hide: false }];
+    expect(hidden('Priya is @priya, priya@example.com, priya.com', { rules })).toBe(
+      'Priya is [HANDLE1], [EMAIL1], [URL1]',
+    );
+  });
+
+  it('hides when two rules disagree', () => {
+    const rules = [true, false].map((hide) => ({ word: 'clinic', hide }));
+    expect(hidden('the clinic', { rules })).toBe('the [WORD1]');
+  });
+
+  it('can name every word that wordsOf gives', () => {
+    const text = "Zoë’s mum didn't like O'Hara's B12 ❤️";
+    const words = wordsOf(text).map(({ start, end }) => text.slice(start, end));
+    expect(words).toEqual(['Zoë', 'mum', "didn't", 'like', "O'Hara", 'B12']);
+    const rules = words.map((word) => ({ word, hide: true }));
+    expect(hidden(text, { rules })).toBe("[PERSON1]’s [WORD1] [WORD2] [WORD3] [PERSON2]'s [WORD4] ❤️");
+  });
+});
