@@ -8,6 +8,7 @@ import type { ServerContext } from './context';
 import { keptSessionSecret } from './db/secrets';
 import { handleError } from './http/errors';
 import { registerRateLimits } from './http/rateLimits';
+import { closeConnectionsOnShutdown } from './http/shutdown';
 import { serveWebBuild } from './http/webBuild';
 import { accountRoutes } from './routes/account';
 import { aiRoutes } from './routes/ai';
@@ -33,6 +34,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
+  closeConnectionsOnShutdown(app);
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff', 'x-frame-options': 'DENY' });
   });

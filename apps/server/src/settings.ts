@@ -11,9 +11,11 @@ const wholeNumber = (min: number, max: number): z.ZodType<number> => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 };
-const origins = text
-  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-  .pipe(z.array(address.transform((url) => new URL(url).origin)));
+const list = text.transform((items) => items.split(/[\s,]+/).filter(Boolean));
+const origins = list.pipe(z.array(address.transform((url) => new URL(url).origin)));
+const networks = list.pipe(
+  z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges')),
+);
 
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(4000).describe('Port to listen on; 0 takes a free one. Default 4000.'),
@@ -33,7 +35,7 @@ const settingsSchema = z.object({
     .optional()
     .describe('Signs sessions. Default outside production: made once and kept with the data.'),
   ALLOWED_ORIGINS: origins.default([]).describe('Other web origins that may call the API, separated by commas.'),
-  TRUSTED_PROXIES: text.optional().describe('Addresses or ranges of your reverse proxies, separated by commas.'),
+  TRUSTED_PROXIES: networks.optional().describe('Addresses or ranges of your reverse proxies, separated by commas.'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('warn')

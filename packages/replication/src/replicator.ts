@@ -85,7 +85,15 @@ export function createReplicator({ journal, remote }: Pick<Link, 'journal' | 're
 }
 
 async function syncOnce(link: Link): Promise<void> {
-  await purgeDeleted(link.journal);
+  try {
+    await exchangeChanges(link);
+  } finally {
+    // Offline too, but last, when the clock has been checked against the server's.
+    await purgeDeleted(link.journal);
+  }
+}
+
+async function exchangeChanges(link: Link): Promise<void> {
   for (let round = 0; round < MOST_ROUNDS; round += 1) {
     await pushAll(link);
     await pullAll(link);

@@ -14,7 +14,7 @@ export const authRoutes: FastifyPluginAsyncZod<ServerContext & { secret: string 
 
   app.post(
     '/auth/google',
-    { schema: { body: signInRequestSchema }, bodyLimit: 16 * 1024, config: perAddress(300) },
+    { schema: { body: signInRequestSchema }, bodyLimit: 16 * 1024, config: perAddress(600) },
     async (request): Promise<Session> => {
       const identity = verifyWithGoogle
         ? await verifyWithGoogle(request.body)

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { buildApp } from '../../src/app';
 import { openDatabase, type Database } from '../../src/db/database';
@@ -9,23 +10,23 @@ import { createDatabase } from './databases';
 export function useServer(engine = 'PGlite', env: () => Record<string, string> = () => ({})) {
   const server = {
     url: '',
+    app: undefined as unknown as FastifyInstance,
     db: undefined as unknown as Database,
     env: {} as Record<string, string>,
     time: MONDAY,
     restart,
   };
-  let stopApp = async () => {};
   let stopDatabase = async () => {};
 
   /** A new app on the same database and port. */
   async function restart(changes: Record<string, string> = {}) {
-    await stopApp();
+    await server.app?.close();
     const settings = readSettings({ ...server.env, ...changes });
     const app = await buildApp({ db: server.db, settings, now: () => server.time });
     // Otherwise fetch may reuse a connection to the app that was just closed.
     app.addHook('onSend', async (_request, reply) => void reply.header('connection', 'close'));
     server.url = await app.listen({ host: '127.0.0.1', port: server.url ? Number(new URL(server.url).port) : 0 });
-    stopApp = () => app.close();
+    server.app = app;
   }
 
   beforeAll(async () => {
@@ -37,6 +38,6 @@ export function useServer(engine = 'PGlite', env: () => Record<string, string> =
     await restart();
   });
   beforeEach(() => void (server.time = MONDAY));
-  afterAll(() => stopApp().then(stopDatabase));
+  afterAll(() => server.app.close().then(stopDatabase));
   return server;
 }

@@ -1,0 +1,65 @@
+import { isPurged, purgedForm } from '@growth-journal/contract';
+import { syncSummary } from '@growth-journal/journal';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { clientOf, MONDAY } from '../../../apps/server/test/support/client';
+import { ENGINES } from '../../../apps/server/test/support/databases';
+import { useServer } from '../../../apps/server/test/support/testServer';
+import { visible } from './support/ledger';
+import { Simulation } from './support/simulation';
+
+const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 8) }, (_, index) => index + 1);
+const STEPS = 120;
+
+/** A phone whose clock ran ahead offline purges sooner than the others. */
+const comparable = (records) =>
+  Object.fromEntries(records.map((record) => [record.id, record.deletedAt ? purgedForm(record) : record]));
+
+describe.each(ENGINES)('three phones on %s converge and lose nothing', (engine) => {
+  const server = useServer(engine);
+  let time = MONDAY;
+
+  test.each(SEEDS)('seed %i;', async (seed) => {
+    server.time = time;
+    const simulation = new Simulation(server, seed);
+    const { phones, ledger, clocksJump } = simulation;
+    onTestFinished(async () => {
+      time = server.time + 60_000;
+      for (const phone of phones) await phone.discard();
+    });
+    await simulation.run(STEPS);
+    await simulation.calmDown();
+
+    const all = await clientOf(server.url, phones[0].token).pullAll();
+    const byId = comparable(all);
+    const live = (type) => all.filter((record) => record.type === type && !record.deletedAt);
+    for (const phone of phones) {
+      expect(comparable(Object.values(await phone.records()))).toEqual(byId);
+      expect(await phone.texts()).toEqual(
+        live('moment')
+          .map(({ text }) => text)
+          .sort(),
+      );
+      expect((await syncSummary(phone.journal)).unsynced).toBe(0);
+    }
+
+    for (const id of ledger.saves.keys()) {
+      const record = byId[id];
+      if (ledger.deletedQualityIds.has(ledger.qualityIdOfCard.get(id))) continue;
+      expect(clocksJump ? ledger.notSuperseded(id) : ledger.last(id), id).toContain(visible(record));
+      if (!clocksJump && ledger.latestEvidence.has(id)) {
+        expect(record.sourceMomentIds).toEqual(ledger.latestEvidence.get(id));
+      }
+    }
+
+    for (const { text, aiTags, analysisState, keptFromEndo, dimensionId } of live('moment')) {
+      expect(aiTags).toEqual(analysisState === 'done' ? [text] : []);
+      expect(analysisState === 'skipped').toBe(keptFromEndo);
+      expect(byId[dimensionId].deletedAt).toBeNull();
+    }
+    for (const { qualityId } of [...live('dimension'), ...live('sceneCard')])
+      expect(byId[qualityId].deletedAt).toBeNull();
+    if (!all.some(isPurged)) {
+      for (const { id } of live('quality')) expect(live('dimension').map(({ qualityId }) => qualityId)).toContain(id);
+    }
+  });
+});
