@@ -4,7 +4,6 @@ import { Journal, type Device, type SqlDriver, type SqlValue } from '../store';
 
 export function nodeDriver(path: string): SqlDriver {
   const db = new DatabaseSync(path);
-  db.exec('PRAGMA journal_mode = WAL');
   return {
     query: async <Row>(sql: string, params: SqlValue[] = []) => db.prepare(sql).all(...params) as Row[],
     exec: async (script) => db.exec(script),
