@@ -5,7 +5,7 @@ import { instantSchema } from './time';
 export const SYNC_LIMITS = {
   pushRecords: 1000,
   pushBytes: 8 * 1024 * 1024,
-  pullRecords: 500,
+  pullRecords: 1000,
 } as const;
 
 const syncRecordSchema = z.union([wholeRecordSchema, purgedRecordSchema]);

@@ -24,15 +24,15 @@ describe('the replicator', () => {
 
   test('a first sync is paged both ways, shows progress, and does not pull its own records back', async () => {
     const { a, b, moment } = await twoPhones(server);
-    await a.captureMany(1200, moment.dimensionId);
+    await a.captureMany(2200, moment.dimensionId);
     const fresh = await newPhone(server, a.account);
     const [up, down, later] = [a, fresh, b].map(watchStatus);
     await syncInTurn(a, fresh, b);
 
     const steps = (seen) => seen.flatMap(({ progress: at }) => (at ? `${at.direction} ${at.done}/${at.total}` : []));
-    expect(steps(up)).toEqual(['up 0/1200', 'up 500/1200', 'up 1000/1200']);
-    expect(steps(down)).toEqual(['down 500/1205', 'down 1000/1205', 'down 1205/1205']);
-    expect(steps(later).at(-1)).toBe('down 1200/null');
+    expect(steps(up)).toEqual(['up 0/2200', 'up 1000/2200', 'up 2000/2200']);
+    expect(steps(down)).toEqual(['down 1000/2205', 'down 2000/2205', 'down 2205/2205']);
+    expect(steps(later).at(-1)).toBe('down 2200/null');
     expect(down.at(-1)).toEqual({ running: false, progress: null, error: null });
     expect(await syncSummary(a.journal)).toEqual({ unsynced: 0, rejected: [], lastSyncedAt: instantAt(server.time) });
   });
@@ -50,7 +50,7 @@ describe('the replicator', () => {
     'a pull cut short by the %s resumes where it stopped, and is not yet "synced"',
     async (fault) => {
       const { a, moment } = await twoPhones(server);
-      await a.captureMany(1200, moment.dimensionId);
+      await a.captureMany(2200, moment.dimensionId);
       await a.sync();
       const fresh = await newPhone(server, a.account);
       let steps = 0;

@@ -1,4 +1,4 @@
-import { isPurged, purgedForm } from '@growth-journal/contract';
+import { purgedForm } from '@growth-journal/contract';
 import { syncSummary } from '@growth-journal/journal';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { clientOf, MONDAY } from '../../../apps/server/test/support/client';
@@ -58,8 +58,6 @@ describe.each(ENGINES)('three phones on %s converge and lose nothing', (engine) 
     }
     for (const { qualityId } of [...live('dimension'), ...live('sceneCard')])
       expect(byId[qualityId].deletedAt).toBeNull();
-    if (!all.some(isPurged)) {
-      for (const { id } of live('quality')) expect(live('dimension').map(({ qualityId }) => qualityId)).toContain(id);
-    }
+    for (const { id } of live('quality')) expect(live('dimension').map(({ qualityId }) => qualityId)).toContain(id);
   });
 });

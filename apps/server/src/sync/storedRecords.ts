@@ -10,10 +10,17 @@ export interface StoredRecord {
 }
 
 export async function readRecords(db: Database, userId: string, ids: string[]): Promise<Map<string, StoredRecord>> {
-  const rows = await db
+  // One look-up for each id. Left to choose, a planner with stale statistics reads all of the user's records.
+  const held = db
     .select({ id: records.id, body: records.body, corrections: records.corrections })
     .from(records)
-    .where(and(eq(records.userId, userId), sql`${records.id} = any(${textArray(ids)})`));
+    .where(and(eq(records.userId, userId), eq(records.id, sql`wanted.id`)))
+    .limit(1)
+    .as('held');
+  const rows = await db
+    .select({ id: held.id, body: held.body, corrections: held.corrections })
+    .from(sql`unnest(${textArray(ids)}) as wanted (id)`)
+    .crossJoinLateral(held);
   return new Map(
     rows.map(({ id, body, corrections }) => [
       id,

@@ -16,15 +16,15 @@ export const ENGINES = HAS_POSTGRES ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
 export async function createDatabase(engine: string): Promise<TestDatabase> {
   if (engine === 'PGlite') return { env: { DATA_DIR: 'memory://' }, drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await runSql(`create database ${name}`);
   return {
     env: { DATABASE_URL: new URL(name, clusterUrl).href },
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: () => runSql(`drop database ${name} with (force)`),
   };
 }
 
-async function administer(statement: string) {
-  const client = new pg.Client(clusterUrl);
+export async function runSql(statement: string, url = clusterUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }

@@ -11,10 +11,16 @@ import type { RecordRow, Version } from '../store/records';
 import { IN_LIST } from '../store/sql';
 import { recordExchange, type Exchange, type ReplicaState } from './state';
 
+/** A page is one commit, which is what costs time, but several steps: typing shares this thread. */
+const RECORDS_PER_STEP = 250;
+
 export function takePage(journal: Journal, exchange: Exchange<PullReply>): Promise<void> {
   return recordExchange(journal, exchange, async (tx, state) => {
-    await takeRecords(tx, state, exchange.reply.records);
-    if (!exchange.reply.more) state.lastSyncedAt = instantAt(exchange.receivedAt);
+    const { records, more } = exchange.reply;
+    for (let start = 0; start < records.length; start += RECORDS_PER_STEP) {
+      await takeRecords(tx, state, records.slice(start, start + RECORDS_PER_STEP));
+    }
+    if (!more) state.lastSyncedAt = instantAt(exchange.receivedAt);
   });
 }
 

@@ -1,4 +1,4 @@
-import type { PushReply, SyncRecord } from '@growth-journal/contract';
+import { SYNC_LIMITS, type PushReply, type SyncRecord } from '@growth-journal/contract';
 import type { Journal, Reader } from '../store';
 import { IN_LIST, queryJson } from '../store/sql';
 import { takeRecords } from './incoming';
@@ -12,7 +12,6 @@ export interface Batch {
 
 export const UNSYNCED = `sync_state <> 'synced'`;
 
-const BATCH_RECORDS = 500;
 /** With the record that crosses it, a request still fits the 1 MB that many proxies allow. */
 const BATCH_BYTES = 700_000;
 
@@ -35,7 +34,7 @@ export async function nextBatch(db: Reader, afterRevision: number, upToRevision:
      ), sized AS (SELECT revision, sum(size) OVER (ORDER BY revision) - size AS before FROM next)
      SELECT group_concat(body) AS bodies, max(revision) AS lastRevision
      FROM sized CROSS JOIN records USING (revision) WHERE before < ?`,
-    [afterRevision, upToRevision, BATCH_RECORDS, BATCH_BYTES],
+    [afterRevision, upToRevision, SYNC_LIMITS.pushRecords, BATCH_BYTES],
   );
   return row?.bodies ? { records: JSON.parse(`[${row.bodies}]`), lastRevision: row.lastRevision } : null;
 }

@@ -16,7 +16,7 @@ export async function purgeDeleted(journal: Journal): Promise<void> {
     const revisions = due.slice(start, start + RECORDS_PER_WRITE).map(({ revision }) => revision);
     await journal.write((tx) => purge(tx, revisions), 'server');
   }
-  // The write-ahead log still holds the pages as they were.
+  // If the driver keeps a write-ahead log, that still holds the pages as they were.
   if (due.length > 0) await journal.query('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 

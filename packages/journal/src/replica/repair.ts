@@ -48,10 +48,12 @@ async function rehouseMoments(tx: Transaction, remains: Remains): Promise<void> 
 }
 
 async function keepOneDimensionEach(tx: Transaction, remains: Remains): Promise<void> {
-  for (const { id } of await listQualities(tx)) {
+  for (const { id, createdAt, updatedAt } of await listQualities(tx)) {
     if ((await listDimensions(tx, id)).length > 0) continue;
     const last = remains.dimensions().find(({ qualityId }) => qualityId === id);
     if (last) await remains.revive(tx, last);
+    // The Dimensions of a Quality that was never changed may just be in the next batch of its first push.
+    else if (updatedAt !== createdAt) await tx.create('dimension', { qualityId: id, name: 'General' });
   }
 }
 

@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import { DAY_MS, parseRecord } from '@growth-journal/contract';
+import { expect, onTestFinished, test } from 'vitest';
+import { readSettings, startServer } from '../src';
+import { moment, MONDAY, signIn } from './support/client';
+import { createDatabase, ENGINES, runSql } from './support/databases';
+import { tempFolder } from './support/folders';
+
+// Made by `pg_dump --no-owner --no-privileges --column-inserts`. It never changes: a new version adds a dump of its own.
+const DUMP = readFileSync(new URL('fixtures/0.1.0.sql', import.meta.url), 'utf8');
+
+async function restoreDump(engine) {
+  if (engine === 'PostgreSQL') {
+    const { env, drop } = await createDatabase(engine);
+    onTestFinished(drop);
+    await runSql(DUMP, env.DATABASE_URL);
+    return env;
+  }
+  const folder = tempFolder();
+  const pglite = await PGlite.create(join(folder, 'database'));
+  await pglite.exec(DUMP);
+  await pglite.close();
+  return { DATA_DIR: folder };
+}
+
+test.each(ENGINES)('a database of version 0.1.0 opens on %s, 31 days later', async (engine) => {
+  const settings = readSettings({ ...(await restoreDump(engine)), PORT: '0' });
+  const server = await startServer(settings, { now: () => MONDAY + 31 * DAY_MS });
+  onTestFinished(server.close);
+
+  const client = await signIn(server.url, 'Robin');
+  expect(client.user.activeQualityId).toBe('confidence');
+  const { records, lastSyncAt } = await client.pull();
+  expect(records.map((record) => parseRecord(record).success)).toEqual(Array(10).fill(true));
+  expect(records.filter(({ type }) => type === 'moment')).toMatchObject([
+    { text: 'Spoke up in standup 🌱', aiTags: ['work'] },
+    { id: 'deleted', purged: true },
+  ]);
+  await client.push([moment({ id: 'new' })]);
+  expect((await client.pull({ since: lastSyncAt })).records).toMatchObject([{ id: 'new' }]);
+});
