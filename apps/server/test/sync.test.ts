@@ -114,7 +114,7 @@ describe.each(ENGINES)('push and pull on %s', (engine) => {
 
   test('pages hold every record once, even when the clock stands still or goes back', async () => {
     const client = await signIn(server.url);
-    const sent = moments(2 * SYNC_LIMITS.pullRecords + 1);
+    const sent = moments(SYNC_LIMITS.pullRecords + 400);
     await client.push(sent.slice(0, 700));
     server.time -= DAY_MS / 2;
     await client.push(sent.slice(700));

@@ -215,6 +215,7 @@ describe.each(ENGINES)('two phones on %s', (engine) => {
       await deleteQuality(a.journal, quality.id);
       await a.sync();
       await wait(45 * DAY_MS);
+      await a.sync();
       b.network = (send, { url }) => (url.includes('push') ? send() : Promise.reject(new TypeError('lost for good')));
       await b.replicator.sync();
       await a.sync();
