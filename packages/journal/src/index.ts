@@ -8,3 +8,4 @@ export * from './sample/loadStory';
 export * from './scenes';
 export * from './store';
 export * from './wordRules';
+export * from './support';

@@ -1,4 +1,5 @@
 import { instantAt, type CheckIn, type SceneCard } from '@growth-journal/contract';
+import { keepDraft } from './drafts';
 import { getRecord, listChildren, type Journal, type NewRecord, type Transaction } from './store';
 
 export type CardWording = Partial<Pick<SceneCard, 'title' | 'mentalLoop' | 'newPath' | 'steps' | 'dimensionId'>>;
@@ -14,7 +15,10 @@ function changeCard(
 }
 
 export function editCard(journal: Journal, id: string, wording: CardWording): Promise<void> {
-  return changeCard(journal, id, () => wording);
+  return journal.write(async (tx) => {
+    await tx.edit([await tx.require('sceneCard', id)], wording);
+    await keepDraft(tx, `card:${id}`, null);
+  });
 }
 
 /** Starts trying a card, with the plan in the person's own words. */

@@ -4,7 +4,7 @@ import { boundedText, lengthOf } from '../text';
 import { instantSchema, utcOffsetSchema } from '../time';
 import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
 
-export const momentTypeSchema = z.enum(['win', 'setback', 'trigger', 'insight', 'habit slip']);
+export const momentTypeSchema = z.enum(['win', 'setback', 'trigger', 'insight', 'habit_slip']);
 export type MomentType = z.infer<typeof momentTypeSchema>;
 
 export const sentimentSchema = z.enum(['positive', 'neutral', 'negative']);

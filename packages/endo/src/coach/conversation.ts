@@ -10,14 +10,7 @@ import {
   type CoachMessage,
   type ReplyOf,
 } from '@growth-journal/contract';
-import {
-  getRecords,
-  keepDraft,
-  listChildren,
-  RuleError,
-  type Journal,
-  type Transaction,
-} from '@growth-journal/journal';
+import { checked, getRecords, listChildren, type Journal, type Transaction } from '@growth-journal/journal';
 import { RemoteError } from '@growth-journal/remote';
 import { showsRisk } from '../crisis';
 import type { Endo } from '../endo';
@@ -44,10 +37,8 @@ export async function addMessage(
     sceneCardId = null,
   }: Pick<CoachMessage, 'qualityId' | 'text'> & Partial<Pick<CoachMessage, 'sceneCardId'>>,
 ): Promise<CoachMessage> {
-  const problem = messageSchema.safeParse(text).error?.issues[0];
-  if (problem) throw new RuleError(problem.message, 'text');
+  checked(messageSchema, text);
   return journal.write(async (tx) => {
-    if (!sceneCardId) await keepDraft(tx, `coach:${qualityId}`, null);
     const createdAt = await nextInThread(tx, qualityId);
     const risk = showsRisk(text);
     return tx.create('coachMessage', {

@@ -5,7 +5,7 @@ import { spreadOverTime, takeWithin, totalTokens } from '../budget';
 export const SCENES_TOKEN_BUDGET = 60_000;
 const SHARE = { newest: 0.12, cardEvidence: 0.2 };
 const STRETCHES = 12;
-const TYPE_WORTH: Record<MomentType, number> = { setback: 1, 'habit slip': 1, trigger: 1, win: 0.3, insight: 0 };
+const TYPE_WORTH: Record<MomentType, number> = { setback: 1, habit_slip: 1, trigger: 1, win: 0.3, insight: 0 };
 
 /** How strongly each tag marks something that recurs and hurts. A tag on nearly everything says little. */
 function tagWorths(outlines: readonly MomentOutline[]): Map<string, number> {

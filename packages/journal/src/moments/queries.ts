@@ -15,6 +15,7 @@ export interface MomentFilter {
   /** Leaves out the moments kept from Endo. */
   forEndo?: boolean;
   from?: Day;
+  to?: Day;
   /** Instants. */
   before?: string;
   since?: string;
@@ -38,6 +39,7 @@ export function whereClause(filter: MomentFilter): { where: string; params: SqlV
     ['sentiment = ?', filter.sentiment],
     ['kept = ?', filter.forEndo ? 0 : undefined],
     ['day >= ?', filter.from],
+    ['day <= ?', filter.to],
     ['occurred_at < ?', filter.before],
     ['occurred_at >= ?', filter.since],
     ...searchWords(filter.search ?? '').map((word): [string, string] => ['instr(search_text, ?)', word]),

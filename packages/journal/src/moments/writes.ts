@@ -1,5 +1,5 @@
-import { instantAt, tidyTags, type CheckIn, type Moment } from '@growth-journal/contract';
-import { keepDraft } from '../drafts';
+import { instantAt, lengthOf, LIMITS, tidyTags, type CheckIn, type Moment } from '@growth-journal/contract';
+import { keepDraft, readDraft } from '../drafts';
 import { createCheckIn } from '../scenes';
 import { getRecord, RuleError, type Journal, type Transaction } from '../store';
 import { freshAnalysis, requeued } from './analysis';
@@ -40,21 +40,26 @@ export function addMoment(journal: Journal, { checkIn, ...fields }: NewMoment): 
   });
 }
 
-async function change(
-  tx: Transaction,
-  id: string,
-  fields: Partial<MomentFields & Pick<Moment, 'kind'>>,
-): Promise<void> {
-  const moment = await tx.require('moment', id);
-  await tx.edit([moment], { ...fields, ...requeued({ ...moment, ...fields }, tx.nowMs) });
+/** Moves a quick capture that outgrew its line into Reflect's draft, after anything already there. */
+export function carryIntoReflect(journal: Journal, capture: Omit<NewMoment, 'kind'>): Promise<void> {
+  return journal.write(async (tx) => {
+    const waiting = await readDraft<Partial<MomentFields>>(tx, 'reflect');
+    const text = [waiting?.text?.trim(), capture.text].filter(Boolean).join('\n\n');
+    const keptFromEndo = Boolean(waiting?.keptFromEndo || capture.keptFromEndo);
+    await keepDraft(tx, 'reflect', { ...waiting, ...capture, text, keptFromEndo });
+    await keepDraft(tx, 'capture', null);
+  });
 }
 
-/** Saves an edit, which queues the moment's analysis again. */
-export function editMoment(
-  journal: Journal,
-  id: string,
-  fields: MomentFields & Partial<Pick<Moment, 'kind'>>,
-): Promise<void> {
+async function change(tx: Transaction, id: string, fields: Partial<MomentFields>): Promise<void> {
+  const moment = await tx.require('moment', id);
+  const edited = { ...moment, ...fields };
+  const outgrown = edited.momentType !== null || edited.resistance !== null || lengthOf(edited.text) > LIMITS.quickText;
+  await tx.edit([moment], { ...fields, kind: outgrown ? 'reflect' : moment.kind, ...requeued(edited, tx.nowMs) });
+}
+
+/** Saves an edit, which queues the moment's analysis again. A quick capture that gains depth becomes a reflection. */
+export function editMoment(journal: Journal, id: string, fields: MomentFields): Promise<void> {
   return journal.write(async (tx) => {
     await checkDimension(tx, fields.dimensionId);
     await change(tx, id, { ...fields, ...(fields.tags && { tags: tidyTags(fields.tags) }) });

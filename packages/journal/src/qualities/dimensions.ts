@@ -1,15 +1,18 @@
-import { foldText, LIMITS, type Dimension, type DimensionDraft } from '@growth-journal/contract';
+import { dimensionDraftSchema, foldText, LIMITS, type Dimension, type DimensionDraft } from '@growth-journal/contract';
 import { momentsOfDimensions } from '../moments/queries';
-import { listChildren, RuleError, type Journal, type Reader, type Stored, type Transaction } from '../store';
+import { checked, listChildren, RuleError, type Journal, type Reader, type Stored, type Transaction } from '../store';
 
 export async function listDimensions(db: Reader, qualityId: string): Promise<Stored<Dimension>[]> {
   return (await listChildren(db, 'dimension', qualityId)).reverse().sort((a, b) => a.sortOrder - b.sortOrder);
 }
 
-export function checkDimensionNameIsFree(name: string, others: readonly DimensionDraft[]): void {
-  if (others.some((other) => foldText(other.name) === foldText(name))) {
-    throw new RuleError(`There is already a Dimension called ${name.trim()}.`, 'name');
+/** The draft as it will be stored. */
+export function checkDimensionDraft(typed: DimensionDraft, siblings: readonly DimensionDraft[]): DimensionDraft {
+  const draft = checked(dimensionDraftSchema, typed);
+  if (siblings.some(({ name }) => foldText(name) === foldText(draft.name))) {
+    throw new RuleError(`There is already a Dimension called ${draft.name}.`, 'name');
   }
+  return draft;
 }
 
 export async function appendDimensions(tx: Transaction, qualityId: string, drafts: DimensionDraft[]): Promise<void> {
@@ -17,11 +20,14 @@ export async function appendDimensions(tx: Transaction, qualityId: string, draft
   if (existing.length + drafts.length > LIMITS.dimensionsPerQuality) {
     throw new RuleError(`A Quality can have at most ${LIMITS.dimensionsPerQuality} Dimensions.`);
   }
-  drafts.forEach(({ name }, index) => checkDimensionNameIsFree(name, [...existing, ...drafts.slice(0, index)]));
   const firstOrder = (existing.at(-1)?.sortOrder ?? -1) + 1;
   await tx.createAll(
     'dimension',
-    drafts.map(({ name, description }, index) => ({ name, description, qualityId, sortOrder: firstOrder + index })),
+    drafts.map((draft, index) => ({
+      ...checkDimensionDraft(draft, [...existing, ...drafts.slice(0, index)]),
+      qualityId,
+      sortOrder: firstOrder + index,
+    })),
   );
 }
 
@@ -34,11 +40,10 @@ async function withSiblings(tx: Transaction, id: string): Promise<[Stored<Dimens
   return [dimension, (await listDimensions(tx, dimension.qualityId)).filter((other) => other.id !== id)];
 }
 
-export function editDimension(journal: Journal, id: string, { name, description }: DimensionDraft): Promise<void> {
+export function editDimension(journal: Journal, id: string, draft: DimensionDraft): Promise<void> {
   return journal.write(async (tx) => {
     const [dimension, siblings] = await withSiblings(tx, id);
-    checkDimensionNameIsFree(name, siblings);
-    await tx.edit([dimension], { name, description });
+    await tx.edit([dimension], checkDimensionDraft(draft, siblings));
   });
 }
 

@@ -1,3 +1,3 @@
-export { addDimension, checkDimensionNameIsFree, deleteDimension, editDimension, listDimensions } from './dimensions';
+export { addDimension, checkDimensionDraft, deleteDimension, editDimension, listDimensions } from './dimensions';
 export * from './growth';
 export * from './qualities';

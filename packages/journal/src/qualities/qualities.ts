@@ -1,7 +1,16 @@
-import { foldText, PROFILE_ID, type DimensionDraft, type Quality } from '@growth-journal/contract';
+import { foldText, nameSchema, PROFILE_ID, type DimensionDraft, type Quality } from '@growth-journal/contract';
 import { keepDraft } from '../drafts';
 import { momentsOfDimensions } from '../moments/queries';
-import { getRecord, listChildren, RuleError, type Journal, type Reader, type Stored, type Transaction } from '../store';
+import {
+  checked,
+  getRecord,
+  listChildren,
+  RuleError,
+  type Journal,
+  type Reader,
+  type Stored,
+  type Transaction,
+} from '../store';
 import { ACCOUNT } from '../store/records';
 import { appendDimensions, listDimensions } from './dimensions';
 
@@ -33,15 +42,17 @@ export function switchQuality(journal: Journal, id: string): Promise<void> {
   return journal.write((tx) => choose(tx, id));
 }
 
-export async function checkQualityNameIsFree(db: Reader, name: string): Promise<void> {
+/** The name as it will be stored. */
+export async function checkNewQualityName(db: Reader, typed: string): Promise<string> {
+  const name = checked(nameSchema, typed);
   const twin = (await listQualities(db)).find((quality) => foldText(quality.name) === foldText(name));
-  if (!twin) return;
+  if (!twin) return name;
   const where = twin.status === 'archived' ? ' It is archived; restore it in Settings.' : '';
   throw new RuleError(`You already have ${twin.name}.${where}`, 'name');
 }
 
 export async function createQuality(tx: Transaction, { dimensions, ...fields }: NewQuality): Promise<Quality> {
-  await checkQualityNameIsFree(tx, fields.name);
+  await checkNewQualityName(tx, fields.name);
   if (dimensions.length === 0) throw new RuleError('Add at least one Dimension.');
   const quality = await tx.create('quality', fields);
   await appendDimensions(tx, quality.id, dimensions);

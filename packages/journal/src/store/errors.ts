@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 /** A write that the journal's rules refuse. The message is for the person; `field` says where to show it. */
 export class RuleError extends Error {
   constructor(
@@ -7,4 +9,12 @@ export class RuleError extends Error {
     super(message);
     this.name = 'RuleError';
   }
+}
+
+/** The parsed input, or a `RuleError` for its first problem. */
+export function checked<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const { message, path } = parsed.error.issues[0]!;
+  throw new RuleError(message, path.join('.').replace(/\.\d+$/, ''));
 }
