@@ -21,5 +21,7 @@ overrides:
   '@react-native/metro-config': 0.88.2
 
 permissions:
+  compromise:
+    skills: false
   expo-sqlite:
     skills: false

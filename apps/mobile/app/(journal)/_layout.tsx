@@ -1,0 +1,3 @@
+export { JournalNavigator as default } from '@/components/shell';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { AddQualityScreen as default } from '@/components/qualities';

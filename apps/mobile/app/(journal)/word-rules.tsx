@@ -1,0 +1,1 @@
+export { WordRulesScreen as default } from '@/components/privacy';

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CentredPage } from '@/components/shell';
+import { Button, Column, IconTile, Notice, Text } from '@/components/ui';
+import { useServerInfo, useSubmission } from '@/hooks';
+import { canChooseServer } from '@/lib/preferences';
+import { signIn } from '@/lib/session';
+import { explain } from '@/lib/wording';
+import { useSession } from '@/stores';
+import { space } from '@/theme';
+import { ServerDialog } from './ServerDialog';
+
+export function SignInScreen(): ReactElement {
+  const { remote, notice, address } = useSession();
+  const { data: server } = useServerInfo();
+  const [choosingServer, setChoosingServer] = useState(canChooseServer && !address);
+  const { submit, error, isPending } = useSubmission(async () =>
+    signIn(remote!, server ?? (await remote!.serverInfo())),
+  );
+
+  return (
+    <CentredPage>
+      <Column style={styles.brand}>
+        <IconTile name="leaf" size={88} round />
+        <Text variant="figure" headingLevel={1} centred>
+          Growth Journal
+        </Text>
+        <Text ink="secondary" centred>
+          See the loops you repeat, and a way out.
+        </Text>
+      </Column>
+      {notice && <Notice icon="information-circle-outline" message={notice} />}
+      {error && (
+        <Notice
+          tone="rose"
+          icon="alert-circle-outline"
+          message={explain(error)}
+          action={{ label: 'Retry', onPress: submit }}
+        />
+      )}
+      <Button label="Continue with Google" icon="logo-google" busy={isPending} onPress={submit} />
+      <Text variant="small" ink="secondary" centred>
+        For adults. Your entries go to Google Gemini with names and contact details hidden.
+      </Text>
+      {server?.signIn === 'stand-in' && (
+        <Notice
+          tone="amber"
+          icon="flask-outline"
+          message="Demo sign-in: this server uses a stand-in for Google, with one shared account."
+        />
+      )}
+      {canChooseServer && (
+        <Button
+          label={`Server: ${address || 'not set'}`}
+          variant="plain"
+          size="sm"
+          onPress={() => setChoosingServer(true)}
+        />
+      )}
+      {choosingServer && <ServerDialog current={address} onClose={() => setChoosingServer(false)} />}
+    </CentredPage>
+  );
+}
+
+const styles = StyleSheet.create({ brand: { alignItems: 'center', marginBottom: space.xl } });

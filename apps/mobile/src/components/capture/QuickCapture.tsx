@@ -1,0 +1,87 @@
+import { lengthOf, LIMITS } from '@growth-journal/contract';
+import { addMoment, carryIntoReflect, type NewMoment } from '@growth-journal/journal';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { KeepFromEndo } from '@/components/privacy';
+import { Button, Choice, Field, FormProblem, Notice, optionOf, Sheet, SheetInput } from '@/components/ui';
+import {
+  useAccount,
+  useDraft,
+  useJournalWrite,
+  usePreselectedDimension,
+  useSubmission,
+  type QualityWithDimensions,
+} from '@/hooks';
+import { saveLastDimension } from '@/lib/preferences';
+import { problemWith } from '@/lib/wording';
+import { showToast } from '@/stores';
+import { CheckInChoice } from './CheckInChoice';
+
+interface QuickCaptureProps {
+  quality: QualityWithDimensions;
+  onClose: () => void;
+}
+
+export function QuickCapture({ quality, onClose }: QuickCaptureProps): ReactElement | null {
+  const { journal } = useAccount();
+  const write = useJournalWrite();
+  const [id] = useState(() => journal.device.newId());
+  const { draft, update } = useDraft<NewMoment>('capture');
+  const dimensionId = usePreselectedDimension(quality, draft?.dimensionId);
+  const { text = '', keptFromEndo = false, checkIn = null } = draft ?? {};
+
+  const { submit, error, reset } = useSubmission(async () => {
+    await addMoment(journal, { id, kind: 'quick', text, dimensionId, keptFromEndo, checkIn });
+    void saveLastDimension(quality.id, dimensionId);
+    onClose();
+    showToast({ message: 'Moment saved' });
+  });
+  const carryOver = async (): Promise<void> => {
+    if (!(await write(() => carryIntoReflect(journal, { text, dimensionId, keptFromEndo, checkIn })))) return;
+    onClose();
+    router.push('/reflect');
+  };
+
+  if (!draft) return null;
+  return (
+    <Sheet title="Quick Capture" onClose={onClose}>
+      <Field
+        input={SheetInput}
+        label="What just happened?"
+        hideLabel
+        placeholder="What just happened?"
+        value={text}
+        onChangeText={(typed) => {
+          update({ text: typed });
+          reset();
+        }}
+        onSubmitEditing={submit}
+        blurOnSubmit
+        enterKeyHint="done"
+        lines={2}
+        limit={LIMITS.quickText}
+        problem={problemWith('text', error)}
+        autoFocus
+      />
+      {lengthOf(text) > LIMITS.quickText && (
+        <Notice
+          tone="amber"
+          icon="reader-outline"
+          message="That is more than one line holds."
+          action={{ label: 'Continue in Reflect', onPress: carryOver }}
+        />
+      )}
+      <Choice
+        label="Dimension"
+        hideLabel
+        options={quality.dimensions.map(optionOf)}
+        value={dimensionId}
+        onChange={(picked) => update({ dimensionId: picked })}
+      />
+      <CheckInChoice qualityId={quality.id} value={checkIn} onChange={(picked) => update({ checkIn: picked })} />
+      <KeepFromEndo checked={keptFromEndo} onChange={(checked) => update({ keptFromEndo: checked })} />
+      <FormProblem error={error} besides={['text']} />
+      <Button label="Save" onPress={submit} />
+    </Sheet>
+  );
+}

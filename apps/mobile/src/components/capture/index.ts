@@ -1,0 +1,3 @@
+export * from './EditMomentScreen';
+export * from './QuickCapture';
+export * from './ReflectScreen';

@@ -1,0 +1,39 @@
+import type { MessagePart } from '@growth-journal/endo';
+import type { ReactElement } from 'react';
+import { InlineAction, Text } from '@/components/ui';
+import { useToday } from '@/hooks';
+import { openMoment } from '@/lib/navigation';
+import { shortDay } from '@/lib/wording';
+import { radius, themedStyles } from '@/theme';
+
+/** Text inside text takes no padding on a phone, and a chip must not break across lines. */
+const padded = (label: string): string => ` ${label} `.replaceAll(' ', '\u00a0');
+
+export function CitationChip({ momentId, day }: Exclude<MessagePart, string>): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  if (!day) {
+    return (
+      <Text variant="label" ink="neutral" style={[styles.chip, styles.gone]}>
+        {padded('Deleted moment')}
+      </Text>
+    );
+  }
+  const date = shortDay(day, today);
+  return (
+    <InlineAction
+      variant="label"
+      ink="green"
+      aria-label={`Moment of ${date}`}
+      style={styles.chip}
+      onPress={() => openMoment(momentId)}
+    >
+      {padded(date)}
+    </InlineAction>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: { backgroundColor: colors.green.tint, borderRadius: radius.tag, paddingVertical: 2 },
+  gone: { backgroundColor: colors.neutral.tint },
+}));

@@ -1,0 +1,37 @@
+import { suggestOpeners } from '@growth-journal/endo';
+import type { ReactElement } from 'react';
+import { Card, Column, EmptyState, Icon, Row, Text } from '@/components/ui';
+import { useJournalQuery, useJournalWrite, useOnline, type Coach } from '@/hooks';
+
+export function Welcome(): ReactElement {
+  return (
+    <EmptyState
+      icon="sparkles"
+      title="Where are you stuck?"
+      message="Endo answers from your own moments, and shows you which ones."
+    />
+  );
+}
+
+export function Openers({ qualityId, coach }: { qualityId: string; coach: Coach }): ReactElement | null {
+  const write = useJournalWrite();
+  const online = useOnline();
+  const { data: openers } = useJournalQuery(['openers', qualityId], ['moment', 'dimension', 'sceneCard'], (journal) =>
+    suggestOpeners(journal, qualityId),
+  );
+  if (!online) return null;
+  return (
+    <Column gap="sm" role="group" aria-label="Suggestions">
+      {openers?.map(({ text, sceneCardId }) => (
+        <Card key={text} onPress={() => write(() => coach.send({ text, sceneCardId }))}>
+          <Row>
+            <Text variant="small" grow>
+              {text}
+            </Text>
+            <Icon name="arrow-forward" size={16} ink="green" />
+          </Row>
+        </Card>
+      ))}
+    </Column>
+  );
+}

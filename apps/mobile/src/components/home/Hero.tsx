@@ -1,0 +1,43 @@
+import type { Quality } from '@growth-journal/contract';
+import { UNLOCKS } from '@growth-journal/growth';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, Card, Column, IconTile, ProgressBar, Row, Text } from '@/components/ui';
+import { useMissingToUnlock } from '@/hooks';
+import { counted } from '@/lib/wording';
+
+export function Hero({ quality }: { quality: Quality }): ReactElement {
+  const missing = useMissingToUnlock(quality.id).data?.coach;
+  return (
+    <Card variant="large">
+      <Row gap="md">
+        <IconTile name="leaf" size={52} round />
+        <Column gap="xs" grow>
+          <Text variant="card" headingLevel={2}>
+            Where did {quality.name} show up today?
+          </Text>
+          <Text variant="small" ink="secondary">
+            {missing === undefined
+              ? ' '
+              : missing > 0
+                ? `${counted(missing, 'more moment')} to unlock Endo`
+                : 'Endo is unlocked and ready'}
+          </Text>
+        </Column>
+      </Row>
+      {missing ? <ProgressBar label="Progress to Endo" done={UNLOCKS.coach - missing} total={UNLOCKS.coach} /> : null}
+      <Row wrap>
+        <Button label="Reflect" icon="create-outline" onPress={() => router.push('/reflect')} grow />
+        {missing === 0 && (
+          <Button
+            label="Open Endo"
+            icon="sparkles-outline"
+            variant="tinted"
+            onPress={() => router.navigate('/endo')}
+            grow
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Dimension } from '@growth-journal/contract';
+import { editDimension } from '@growth-journal/journal';
+import { useState, type ReactElement } from 'react';
+import { MomentList } from '@/components/moments';
+import { DimensionDialog } from '@/components/qualities';
+import { Column, EmptyState, FigureTile, GoneScreen, IconButton, Notice, Row, Screen, Text } from '@/components/ui';
+import { useAccount, useQualityOf, useStandings } from '@/hooks';
+import { DimensionTrends } from './DimensionTrends';
+import { ATTENTION_REASONS } from './standing';
+
+function Overview({ dimension: { id, qualityId, description } }: { dimension: Dimension }): ReactElement {
+  const standing = useStandings(qualityId).data?.find(({ dimension }) => dimension.id === id);
+  return (
+    <Column>
+      {description !== '' && <Text ink="secondary">{description}</Text>}
+      {standing?.attention && (
+        <Notice tone="amber" icon="alert-circle-outline" message={ATTENTION_REASONS[standing.attention]} />
+      )}
+      <Row gap="md" wrap>
+        <FigureTile label="Strength" figure={standing?.strength} ink="green" />
+        <FigureTile label="Moments" figure={standing?.momentCount} />
+      </Row>
+      <DimensionTrends dimensionId={id} />
+    </Column>
+  );
+}
+
+export function DimensionScreen({ id }: { id: string }): ReactElement {
+  const { journal } = useAccount();
+  const { dimension } = useQualityOf(id);
+  const [editing, setEditing] = useState(false);
+  if (!dimension) return <GoneScreen noun="Dimension" />;
+  return (
+    <Screen
+      title={dimension.name}
+      fixed
+      actions={<IconButton icon="create-outline" label="Edit Dimension" onPress={() => setEditing(true)} />}
+    >
+      <MomentList
+        filter={{ dimensionId: id }}
+        header={<Overview dimension={dimension} />}
+        empty={
+          <EmptyState
+            icon="leaf-outline"
+            title="No moments here yet"
+            message="Capture one, and its strength starts to show."
+          />
+        }
+      />
+      {editing && (
+        <DimensionDialog
+          original={dimension}
+          onSave={(draft) => editDimension(journal, id, draft)}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

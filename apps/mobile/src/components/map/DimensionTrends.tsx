@@ -1,0 +1,42 @@
+import { dimensionWeeks } from '@growth-journal/journal';
+import { useState, type ReactElement } from 'react';
+import { Column, Loaded, Segmented } from '@/components/ui';
+import { useJournalQuery } from '@/hooks';
+import { WeeklyChart } from './WeeklyChart';
+
+const HALF_YEAR = 27;
+const RANGES = [
+  { value: HALF_YEAR, label: 'Six months' },
+  { value: Infinity, label: 'All time' },
+];
+
+export function DimensionTrends({ dimensionId }: { dimensionId: string }): ReactElement {
+  const [range, setRange] = useState(HALF_YEAR);
+  return (
+    <Loaded
+      query={useJournalQuery(['weeks', dimensionId], ['moment'], (journal) => dimensionWeeks(journal, dimensionId))}
+    >
+      {(all) => {
+        const weeks = all.slice(-range);
+        if (weeks.length === 0) return null;
+        return (
+          <Column>
+            {all.length > HALF_YEAR && <Segmented label="Range" options={RANGES} value={range} onChange={setRange} />}
+            <WeeklyChart
+              title="Strength by week"
+              tone="green"
+              ticks={[0, 50, 100]}
+              points={weeks.map(({ weekStart, strength }) => ({ weekStart, value: strength }))}
+            />
+            <WeeklyChart
+              title="Resistance by week"
+              tone="rose"
+              ticks={[1, 5, 10]}
+              points={weeks.map(({ weekStart, avgResistance }) => ({ weekStart, value: avgResistance }))}
+            />
+          </Column>
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Quality } from '@growth-journal/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, Card, ListRow, Loaded, Screen, Text } from '@/components/ui';
+import { useStandings } from '@/hooks';
+import { openDimension } from '@/lib/navigation';
+import { Bubbles } from './Bubbles';
+import { Legend } from './Legend';
+import { describeStanding } from './standing';
+
+export function MapScreen({ quality }: { quality: Quality }): ReactElement {
+  return (
+    <Screen title="Map" inTabs>
+      <Loaded query={useStandings(quality.id)}>
+        {(standings) => (
+          <>
+            <Card variant="large" role="group" aria-label="Bubbles">
+              <Text variant="card" headingLevel={2}>
+                {quality.name}
+              </Text>
+              {standings.every(({ momentCount }) => momentCount === 0) && (
+                <Text variant="small" ink="secondary">
+                  Each bubble grows and takes colour as you capture moments in it.
+                </Text>
+              )}
+              <Bubbles standings={standings} />
+              <Legend />
+            </Card>
+            <Card variant="rows">
+              {standings.map((standing) => (
+                <ListRow
+                  key={standing.dimension.id}
+                  icon={standing.attention ? 'alert-circle-outline' : 'leaf-outline'}
+                  tone={standing.attention ? 'amber' : 'green'}
+                  label={standing.dimension.name}
+                  value={describeStanding(standing)}
+                  onPress={() => openDimension(standing.dimension.id)}
+                />
+              ))}
+            </Card>
+          </>
+        )}
+      </Loaded>
+      <Button label="Edit Dimensions" variant="plain" onPress={() => router.push(`/quality/${quality.id}`)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './DimensionScreen';
+export * from './MapScreen';

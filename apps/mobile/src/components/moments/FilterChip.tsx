@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { Chip, Choice, Dialog, type Option } from '@/components/ui';
+
+interface FilterChipProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function FilterChip<Value>({ label, options, value, onChange }: FilterChipProps<Value>): ReactElement {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const pick = (picked: Value | undefined): void => {
+    setOpen(false);
+    onChange(picked);
+  };
+  return (
+    <>
+      <Chip
+        label={chosen?.label ?? label}
+        aria-label={`${label}: ${chosen?.label ?? 'all'}`}
+        selected={Boolean(chosen)}
+        trailingIcon="chevron-down"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Dialog title={label} onClose={() => setOpen(false)}>
+          <Choice<Value | undefined>
+            label={label}
+            hideLabel
+            options={[{ value: undefined, label: 'All' }, ...options]}
+            value={value}
+            onChange={pick}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

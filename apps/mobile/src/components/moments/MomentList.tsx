@@ -1,0 +1,48 @@
+import { dayOfMoment } from '@growth-journal/growth';
+import type { MomentFilter } from '@growth-journal/journal';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { Column, Loaded, pageStyles, Text } from '@/components/ui';
+import { useMomentPages, useToday } from '@/hooks';
+import { friendlyDay } from '@/lib/wording';
+import { MomentRow } from './MomentRow';
+
+interface MomentListProps {
+  filter: MomentFilter;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+/** Grouped by day, and read from the database a page at a time. */
+export function MomentList({ filter, header, empty }: MomentListProps): ReactElement {
+  const today = useToday();
+  const pages = useMomentPages(filter);
+  const moments = pages.data ?? [];
+  return (
+    <FlatList
+      data={moments}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => {
+        const [day, previous] = [dayOfMoment(item), moments[index - 1]];
+        return (
+          <Column gap="sm">
+            {(!previous || dayOfMoment(previous) !== day) && (
+              <Text variant="label" ink="secondary" headingLevel={2}>
+                {friendlyDay(day, today)}
+              </Text>
+            )}
+            <MomentRow moment={item} />
+          </Column>
+        );
+      }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loaded query={pages}>{() => empty}</Loaded>}
+      onEndReached={() => pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })}
+      initialNumToRender={7}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={pageStyles.list}
+    />
+  );
+}

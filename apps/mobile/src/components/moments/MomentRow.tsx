@@ -1,0 +1,32 @@
+import type { Moment } from '@growth-journal/contract';
+import { dayOfMoment } from '@growth-journal/growth';
+import type { Stored } from '@growth-journal/journal';
+import { memo, type ReactElement } from 'react';
+import { Badge, Card, Row, Text } from '@/components/ui';
+import { useQualityOf, useToday } from '@/hooks';
+import { openMoment } from '@/lib/navigation';
+import { clockTime, friendlyDay } from '@/lib/wording';
+import { MomentMarks } from './MomentMarks';
+
+interface MomentRowProps {
+  moment: Stored<Moment>;
+  showDay?: boolean;
+}
+
+export const MomentRow = memo(function MomentRow({ moment, showDay }: MomentRowProps): ReactElement {
+  const today = useToday();
+  const { dimension } = useQualityOf(moment.dimensionId);
+  return (
+    <Card onPress={() => openMoment(moment.id)}>
+      <Row spread wrap>
+        <Text variant="caption" ink="secondary">
+          {showDay && `${friendlyDay(dayOfMoment(moment), today)}, `}
+          {clockTime(moment)}
+        </Text>
+        {dimension && <Badge label={dimension.name} tone="green" />}
+      </Row>
+      <Text numberOfLines={3}>{moment.text}</Text>
+      <MomentMarks moment={moment} />
+    </Card>
+  );
+});

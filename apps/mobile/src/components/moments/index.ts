@@ -1,0 +1,4 @@
+export * from './MomentList';
+export * from './MomentRow';
+export * from './MomentScreen';
+export * from './MomentsScreen';

@@ -1,0 +1,47 @@
+import type { PatternReport } from '@growth-journal/contract';
+import { writePatternReport } from '@growth-journal/endo';
+import { listChildren } from '@growth-journal/journal';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { AskEndo, Column, EmptyState, Loaded, pageStyles, type EndoModeProps } from '@/components/ui';
+import { useAccount, useEndoTask, useJournalQuery } from '@/hooks';
+import { ReportCard } from './ReportCard';
+
+export function PatternsView({ qualityId, lock }: EndoModeProps): ReactElement {
+  const { endo } = useAccount();
+  const { task, start, clear } = useEndoTask<PatternReport>(`patterns:${qualityId}`);
+  const reports = useJournalQuery(['reports', qualityId], ['patternReport'], (journal) =>
+    listChildren(journal, 'patternReport', qualityId),
+  );
+  const header = lock ?? (
+    <Column>
+      {reports.data?.length === 0 && (
+        <EmptyState
+          icon="text-outline"
+          title="How is your wording changing?"
+          message="Endo compares your earlier and later moments: what you repeat, avoid and are shifting."
+        />
+      )}
+      <AskEndo
+        label="Generate report"
+        icon="document-text-outline"
+        variant={reports.data?.length ? 'tinted' : 'filled'}
+        task={task}
+        clear={clear}
+        progress="Endo is reading your wording"
+        onAsk={() => start((signal) => writePatternReport(endo, qualityId, signal))}
+      />
+    </Column>
+  );
+  return (
+    <FlatList
+      data={reports.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ReportCard report={item} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loaded query={reports}>{() => null}</Loaded>}
+      initialNumToRender={2}
+      contentContainerStyle={pageStyles.list}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { Moment } from '@growth-journal/contract';
+import { setKeptFromEndo } from '@growth-journal/journal';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, ListRow, Section } from '@/components/ui';
+import { useJournalWrite } from '@/hooks';
+import { space } from '@/theme';
+import { KeepFromEndo } from './KeepFromEndo';
+
+export function MomentPrivacy({ moment: { id, keptFromEndo } }: { moment: Moment }): ReactElement {
+  const write = useJournalWrite();
+  return (
+    <Section title="Privacy" icon="shield-checkmark-outline">
+      <Card variant="rows">
+        <ListRow
+          icon="eye-outline"
+          label="What Endo sees"
+          value="The exact text that is sent"
+          onPress={() => router.push(`/moment/${id}/outgoing`)}
+        />
+        <View style={styles.keep}>
+          <KeepFromEndo
+            checked={keptFromEndo}
+            onChange={(checked) => write((journal) => setKeptFromEndo(journal, id, checked))}
+          />
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  keep: { paddingLeft: space.lg + space.xs, paddingRight: space.lg, paddingVertical: space.xs },
+});

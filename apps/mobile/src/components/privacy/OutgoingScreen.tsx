@@ -1,0 +1,66 @@
+import type { Moment } from '@growth-journal/contract';
+import { previewOutgoing, type PreviewPiece } from '@growth-journal/endo';
+import { allTags, setWordRule } from '@growth-journal/journal';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button, Card, Dialog, Loaded, LoadedScreen, Notice, Screen, Text } from '@/components/ui';
+import { useAccount, useJournalQuery, useJournalWrite, useMoment } from '@/hooks';
+import { OutgoingText } from './OutgoingText';
+
+export function OutgoingScreen({ id }: { id: string }): ReactElement {
+  return (
+    <LoadedScreen noun="Moment" query={useMoment(id)}>
+      {(moment) => <Outgoing moment={moment} />}
+    </LoadedScreen>
+  );
+}
+
+function Outgoing({ moment }: { moment: Moment }): ReactElement {
+  const { endo } = useAccount();
+  const write = useJournalWrite();
+  const [tapped, setTapped] = useState<PreviewPiece | null>(null);
+  const texts = [moment.text, ...allTags(moment)];
+  const preview = useJournalQuery(['outgoing', texts], ['wordRule'], () => previewOutgoing(endo, texts));
+  const rule = (word: string, hide: boolean): void => {
+    setTapped(null);
+    void write((journal) => setWordRule(journal, word, hide));
+  };
+
+  return (
+    <Screen title="What Endo sees">
+      {moment.keptFromEndo && (
+        <Notice
+          tone="green"
+          icon="lock-closed-outline"
+          message="Nothing: this moment is kept from Endo. Below is what it would see."
+        />
+      )}
+      <Text ink="secondary">
+        This goes to Google Gemini, with the date, Dimension, type and resistance. Tap a word to hide it always, or a
+        hidden one to never hide it.
+      </Text>
+      <Loaded query={preview}>
+        {([text, ...tags]) => (
+          <Card variant="large">
+            <OutgoingText pieces={text!} onTap={setTapped} />
+            {tags.map((pieces, index) => (
+              <OutgoingText key={index} prefix="#" pieces={pieces} onTap={setTapped} />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+      <Button label="My word rules" variant="plain" onPress={() => router.push('/word-rules')} />
+      {tapped?.word && (
+        <Dialog
+          title={`“${tapped.word}”`}
+          message={`Endo sees ${tapped.hidden ? `${tapped.sent} in its place` : 'this word'}. Your choice holds for your whole journal, on all your devices.`}
+          onClose={() => setTapped(null)}
+          action={{
+            label: tapped.hidden ? 'Never hide' : 'Always hide',
+            onPress: () => rule(tapped.word!, !tapped.hidden),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

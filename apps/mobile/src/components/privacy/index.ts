@@ -1,0 +1,4 @@
+export * from './KeepFromEndo';
+export * from './MomentPrivacy';
+export * from './OutgoingScreen';
+export * from './WordRulesScreen';

@@ -1,0 +1,49 @@
+import type { Dimension } from '@growth-journal/contract';
+import { countMoments, deleteDimension } from '@growth-journal/journal';
+import { useState, type ReactElement } from 'react';
+import { Choice, Dialog, FormProblem, optionOf } from '@/components/ui';
+import { useAccount, useJournalQuery, useSubmission } from '@/hooks';
+import { counted } from '@/lib/wording';
+
+interface DeleteDimensionDialogProps {
+  dimension: Dimension;
+  siblings: Dimension[];
+  onClose: () => void;
+}
+
+export function DeleteDimensionDialog({
+  dimension: { id, name },
+  siblings,
+  onClose,
+}: DeleteDimensionDialogProps): ReactElement {
+  const { journal } = useAccount();
+  const [targetId, setTargetId] = useState<string | null>(null);
+  const { data: count } = useJournalQuery(['momentCount', id], ['moment'], (own) =>
+    countMoments(own, { dimensionId: id }),
+  );
+  const { submit, error } = useSubmission(() => deleteDimension(journal, id, targetId).then(onClose));
+
+  if (siblings.length === 0) {
+    return (
+      <Dialog
+        title={`${name} has to stay`}
+        message="A Quality needs at least one Dimension. Add another first."
+        closeLabel="OK"
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Dialog title={`Delete ${name}?`} onClose={onClose} action={{ label: 'Delete', tone: 'rose', onPress: submit }}>
+      {count ? (
+        <Choice
+          label={`Move its ${counted(count, 'moment')} to`}
+          options={siblings.map(optionOf)}
+          value={targetId}
+          onChange={setTargetId}
+        />
+      ) : null}
+      <FormProblem error={error} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,42 @@
+import { LIMITS, type DimensionDraft } from '@growth-journal/contract';
+import { useState, type ReactElement } from 'react';
+import { Dialog, Field, FormProblem } from '@/components/ui';
+import { useSubmission } from '@/hooks';
+import { problemWith } from '@/lib/wording';
+
+interface DimensionDialogProps {
+  original: DimensionDraft | null;
+  onSave: (draft: DimensionDraft) => Promise<void>;
+  onClose: () => void;
+}
+
+export function DimensionDialog({ original, onSave, onClose }: DimensionDialogProps): ReactElement {
+  const [name, setName] = useState(original?.name ?? '');
+  const [description, setDescription] = useState(original?.description ?? '');
+  const { submit, error } = useSubmission(() => onSave({ name, description }).then(onClose));
+  return (
+    <Dialog
+      title={original ? 'Edit Dimension' : 'New Dimension'}
+      onClose={onClose}
+      action={{ label: 'Done', onPress: submit }}
+    >
+      <Field
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        limit={LIMITS.name.max}
+        problem={problemWith('name', error)}
+        autoFocus
+      />
+      <Field
+        label="Description"
+        value={description}
+        onChangeText={setDescription}
+        lines={2}
+        limit={LIMITS.dimensionDescription}
+        problem={problemWith('description', error)}
+      />
+      <FormProblem error={error} besides={['name', 'description']} />
+    </Dialog>
+  );
+}

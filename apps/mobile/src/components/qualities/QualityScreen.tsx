@@ -1,0 +1,69 @@
+import type { Dimension } from '@growth-journal/contract';
+import { addDimension, deleteQuality, editDimension, setQualityStatus, switchQuality } from '@growth-journal/journal';
+import { useState, type ReactElement } from 'react';
+import { Card, GoneScreen, ListRow, Screen } from '@/components/ui';
+import { useAccount, useJournalWrite, useQualities } from '@/hooks';
+import { goBack } from '@/lib/navigation';
+import { confirm } from '@/stores';
+import { DeleteDimensionDialog } from './DeleteDimensionDialog';
+import { DimensionList } from './DimensionList';
+
+export function QualityScreen({ id }: { id: string }): ReactElement {
+  const { journal } = useAccount();
+  const write = useJournalWrite();
+  const { all, active } = useQualities();
+  const [deleting, setDeleting] = useState<Dimension | null>(null);
+  const quality = all.find((own) => own.id === id);
+  if (!quality) return <GoneScreen noun="Quality" />;
+  const { name, dimensions, status } = quality;
+
+  const remove = async (): Promise<void> => {
+    const message = 'Its Dimensions, moments, Scene Cards, reports and conversation go with it, on all your devices.';
+    if (!(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete' }))) return;
+    if (await write(() => deleteQuality(journal, id), `${name} deleted`)) goBack();
+  };
+  return (
+    <Screen title={name}>
+      <DimensionList
+        dimensions={dimensions}
+        onSave={(draft, original) =>
+          original ? editDimension(journal, original.id, draft) : addDimension(journal, id, draft)
+        }
+        onDelete={setDeleting}
+      />
+      <Card variant="rows">
+        {status === 'active' && active?.id !== id && (
+          <ListRow
+            icon="swap-horizontal"
+            tone="green"
+            label="Switch to this Quality"
+            onPress={() => write(() => switchQuality(journal, id), `Now growing ${name}`)}
+          />
+        )}
+        {status === 'active' ? (
+          <ListRow
+            icon="archive-outline"
+            label="Archive"
+            value="Put it aside and keep everything"
+            onPress={() => write(() => setQualityStatus(journal, id, 'archived'), `${name} archived`)}
+          />
+        ) : (
+          <ListRow
+            icon="arrow-undo-outline"
+            tone="green"
+            label="Restore"
+            onPress={() => write(() => setQualityStatus(journal, id, 'active'), `${name} restored`)}
+          />
+        )}
+        <ListRow icon="trash-outline" tone="rose" label="Delete Quality" onPress={remove} />
+      </Card>
+      {deleting && (
+        <DeleteDimensionDialog
+          dimension={deleting}
+          siblings={dimensions.filter((own) => own.id !== deleting.id)}
+          onClose={() => setDeleting(null)}
+        />
+      )}
+    </Screen>
+  );
+}

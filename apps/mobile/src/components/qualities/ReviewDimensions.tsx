@@ -1,0 +1,94 @@
+import type { DimensionDraft } from '@growth-journal/contract';
+import { proposeDimensions } from '@growth-journal/endo';
+import { addQuality, checkDimensionDraft } from '@growth-journal/journal';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button, DemoBadge, FormProblem, Notice, Row, Screen, Skeleton, Text } from '@/components/ui';
+import { useAccount, useBackInterception, useOnline, useSubmission } from '@/hooks';
+import { confirm } from '@/stores';
+import { DimensionList } from './DimensionList';
+import type { PickedQuality } from './QualityPicker';
+
+interface ReviewDimensionsProps {
+  quality: PickedQuality;
+  first: boolean;
+  onBack: () => void;
+}
+
+export function ReviewDimensions({ quality, first, onBack }: ReviewDimensionsProps): ReactElement {
+  const { endo, journal } = useAccount();
+  const online = useOnline();
+  const [edited, setEdited] = useState<DimensionDraft[] | null>(null);
+  const proposal = useQuery({
+    queryKey: ['proposal', quality.name],
+    queryFn: () => proposeDimensions(endo, quality.name),
+    enabled: online && !edited,
+  });
+  const dimensions = edited ?? proposal.data?.dimensions ?? [];
+  const waiting = proposal.isFetching && !edited;
+  const save = useSubmission(async () => {
+    await addQuality(journal, { ...quality, dimensions });
+    if (!first) router.dismissTo('/');
+  });
+
+  const leave = async (): Promise<void> => {
+    const question = {
+      title: 'Discard these Dimensions?',
+      message: 'They have not been saved.',
+      confirmLabel: 'Discard',
+    };
+    if (!edited?.length || (await confirm(question))) onBack();
+  };
+  useBackInterception(leave);
+
+  const footer = (
+    <>
+      <FormProblem error={save.error} />
+      <Button label="Save" disabled={waiting} busy={save.isPending} onPress={save.submit} />
+    </>
+  );
+  return (
+    <Screen title={quality.name} onBack={leave} footer={footer}>
+      <Text ink="secondary">
+        Dimensions are the sides of {quality.name} that you will notice yourself in. Make them yours.
+      </Text>
+      {waiting ? (
+        <>
+          <Notice
+            message="Endo is suggesting Dimensions"
+            action={{ label: 'Write my own', onPress: () => setEdited([]) }}
+          />
+          <Skeleton />
+        </>
+      ) : (
+        <>
+          {!proposal.data && !edited && (
+            <Notice
+              tone="amber"
+              icon="cloud-offline-outline"
+              message={`${online ? 'Endo could not suggest Dimensions.' : 'You are offline.'} Add your own; one is enough to start.`}
+              action={online ? { label: 'Retry', onPress: () => void proposal.refetch() } : undefined}
+            />
+          )}
+          {proposal.data?.demo && !edited && (
+            <Row>
+              <DemoBadge />
+            </Row>
+          )}
+          <DimensionList
+            dimensions={dimensions}
+            onSave={async (draft, original) => {
+              const others = dimensions.filter((dimension) => dimension !== original);
+              const checked = checkDimensionDraft(draft, others);
+              setEdited(
+                original ? dimensions.map((own) => (own === original ? checked : own)) : [...dimensions, checked],
+              );
+            }}
+            onDelete={(gone) => setEdited(dimensions.filter((dimension) => dimension !== gone))}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './AddQualityScreen';
+export * from './DimensionDialog';
+export * from './QualityScreen';

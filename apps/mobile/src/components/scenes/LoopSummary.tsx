@@ -1,0 +1,62 @@
+import type { SceneCard } from '@growth-journal/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Column, Text } from '@/components/ui';
+import { space, useColors } from '@/theme';
+import { BLOCK_PADDING, Branch, LoopAndPath, RAIL_X } from './LoopAndPath';
+import { StepNode } from './StepNode';
+import { STEPS } from './steps';
+
+const NODE = 22;
+const RADIUS = 31;
+const CUE_X = RAIL_X - BLOCK_PADDING;
+const CENTRE = { x: CUE_X + RADIUS, y: RADIUS + NODE / 2 };
+const SIZE = { width: CENTRE.x + RADIUS + NODE / 2, height: 2 * CENTRE.y };
+
+/** The steps go round clockwise from the cue, which sits on the left where the New Path leaves. */
+function Cycle(): ReactElement {
+  const stroke = useColors().rose.shape;
+  return (
+    <View style={SIZE}>
+      <Svg {...SIZE} aria-hidden>
+        <Circle cx={CENTRE.x} cy={CENTRE.y} r={RADIUS} stroke={stroke} strokeWidth={2} fill="none" />
+        {STEPS.map((_, index) => (
+          <Path
+            key={index}
+            d={`M${CENTRE.x - 2} ${CENTRE.y - RADIUS - 4}l5 4l-5 4z`}
+            fill={stroke}
+            stroke={stroke}
+            strokeLinejoin="round"
+            transform={`rotate(${45 + 90 * index} ${CENTRE.x} ${CENTRE.y})`}
+          />
+        ))}
+      </Svg>
+      {STEPS.map(({ step, icon }, index) => {
+        const angle = Math.PI * (1 + index / 2);
+        const centre = { x: CENTRE.x + RADIUS * Math.cos(angle), y: CENTRE.y + RADIUS * Math.sin(angle) };
+        return <StepNode key={step} icon={icon} size={NODE} {...centre} fill={index === 0 ? 'rose' : undefined} />;
+      })}
+    </View>
+  );
+}
+
+/** The loop as a small cycle beside one or two sentences. */
+export function LoopSummary({ card }: { card: SceneCard }): ReactElement {
+  return (
+    <LoopAndPath newPath={card.newPath}>
+      <View style={styles.row}>
+        <Branch x={CUE_X + 2} y={CENTRE.y} inset={BLOCK_PADDING} />
+        <Cycle />
+        <Column gap="xs" grow>
+          <Text variant="overline" ink="rose">
+            Mental Loop
+          </Text>
+          <Text variant="small">{card.mentalLoop}</Text>
+        </Column>
+      </View>
+    </LoopAndPath>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md } });

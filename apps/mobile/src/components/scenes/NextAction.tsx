@@ -1,0 +1,37 @@
+import type { SceneView } from '@growth-journal/endo';
+import { archiveCard, restoreCard } from '@growth-journal/journal';
+import { useState, type ReactElement } from 'react';
+import { Button, Row } from '@/components/ui';
+import { useJournalWrite } from '@/hooks';
+import { CheckInButtons } from './CheckInButtons';
+import { TryDialog } from './TryDialog';
+
+/** The one thing to do next with a card, by its status. */
+export function NextAction({ scene }: { scene: SceneView }): ReactElement {
+  const { card } = scene;
+  const write = useJournalWrite();
+  const [trying, setTrying] = useState(false);
+  if (card.status === 'trying') return <CheckInButtons scene={scene} />;
+  if (card.status === 'archived') {
+    return (
+      <Button
+        label="Restore"
+        icon="arrow-undo-outline"
+        variant="tinted"
+        onPress={() => write((journal) => restoreCard(journal, card.id), 'Card restored')}
+      />
+    );
+  }
+  return (
+    <Row wrap>
+      <Button label="Try this path" icon="footsteps-outline" onPress={() => setTrying(true)} grow />
+      <Button
+        label="Archive"
+        variant="plain"
+        tone="neutral"
+        onPress={() => write((journal) => archiveCard(journal, card.id), 'Card archived')}
+      />
+      {trying && <TryDialog card={card} onClose={() => setTrying(false)} />}
+    </Row>
+  );
+}

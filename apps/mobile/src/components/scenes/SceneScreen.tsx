@@ -1,0 +1,56 @@
+import type { SceneView } from '@growth-journal/endo';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card, IconButton, LoadedScreen, Screen, Section, Text } from '@/components/ui';
+import { useScene } from '@/hooks';
+import { CardActions } from './CardActions';
+import { CheckInProgress } from './CheckInProgress';
+import { LoopDiagram } from './LoopDiagram';
+import { NextAction } from './NextAction';
+import { Quotes } from './Quotes';
+import { SceneBadges } from './SceneBadges';
+import { SightingStrip } from './SightingStrip';
+import { TalkItThrough } from './TalkItThrough';
+
+export function SceneScreen({ id }: { id: string }): ReactElement {
+  return (
+    <LoadedScreen noun="Scene" query={useScene(id)}>
+      {(scene) => <SceneDetail scene={scene} />}
+    </LoadedScreen>
+  );
+}
+
+function SceneDetail({ scene }: { scene: SceneView }): ReactElement {
+  const { card, sources, better, checkIns } = scene;
+  return (
+    <Screen
+      title="Scene"
+      actions={
+        <IconButton icon="create-outline" label="Edit card" onPress={() => router.push(`/scene/${card.id}/edit`)} />
+      }
+    >
+      <Card variant="large">
+        <SceneBadges scene={scene} />
+        <Text variant="page" headingLevel={2}>
+          {card.title}
+        </Text>
+        <LoopDiagram card={card} />
+        <NextAction scene={scene} />
+        <TalkItThrough card={card} />
+      </Card>
+      {(card.status === 'trying' || checkIns.length > 0) && <CheckInProgress scene={scene} />}
+      <Section title="In your own words" icon="chatbox-ellipses-outline" tone="rose">
+        <Card>
+          <SightingStrip scene={scene} />
+        </Card>
+        <Quotes sightings={sources} tone="rose" />
+      </Section>
+      {better.length > 0 && (
+        <Section title="When you did better" icon="sunny-outline">
+          <Quotes sightings={better} tone="green" />
+        </Section>
+      )}
+      <CardActions card={card} />
+    </Screen>
+  );
+}

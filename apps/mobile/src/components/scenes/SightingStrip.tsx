@@ -1,0 +1,55 @@
+import { daysBetween } from '@growth-journal/growth';
+import type { SceneView, Sighting } from '@growth-journal/endo';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Column, Row, Text } from '@/components/ui';
+import { useToday } from '@/hooks';
+import { counted, shortDay } from '@/lib/wording';
+import { radius, themedStyles } from '@/theme';
+
+const DOT = 10;
+
+/** When the loop came round, from its first sighting to today. A better moment is a green diamond. */
+export function SightingStrip({ scene: { sources, better } }: { scene: SceneView }): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  const [first = today] = [...sources, ...better].map(({ day }) => day).sort();
+  const span = daysBetween(first, today);
+  const dot = (style: object) =>
+    function Dot({ moment, day }: Sighting): ReactElement {
+      const share = span > 0 ? Math.min(1, daysBetween(first, day) / span) : 1;
+      return <View key={moment.id} style={[styles.dot, style, { left: `${100 * share}%` }]} />;
+    };
+  return (
+    <Column gap="xs">
+      <Row spread wrap>
+        <Text variant="label">Seen in {counted(sources.length, 'moment')}</Text>
+        {better.length > 0 && (
+          <Text variant="caption" ink="green">
+            ◆ Did better {better.length === 1 ? 'once' : `${better.length} times`}
+          </Text>
+        )}
+      </Row>
+      <View style={styles.strip}>
+        <View style={styles.line} />
+        {sources.map(dot(styles.loop))}
+        {better.map(dot(styles.better))}
+      </View>
+      <Row spread aria-hidden>
+        {[span > 0 ? shortDay(first, today) : '', 'Today'].map((end) => (
+          <Text key={end} variant="caption" ink="secondary">
+            {end}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { height: 16, justifyContent: 'center', marginHorizontal: DOT / 2 },
+  line: { height: 2, backgroundColor: colors.border },
+  dot: { position: 'absolute', top: 3, width: DOT, height: DOT, marginLeft: -DOT / 2 },
+  loop: { borderRadius: radius.round, backgroundColor: colors.rose.shape },
+  better: { borderRadius: 2, backgroundColor: colors.green.shape, transform: [{ rotate: '45deg' }] },
+}));

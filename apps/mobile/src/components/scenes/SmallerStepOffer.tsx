@@ -1,0 +1,62 @@
+import { proposeSmallerStep, type SceneView, type SmallerStep } from '@growth-journal/endo';
+import { settlePlan } from '@growth-journal/journal';
+import type { ReactElement } from 'react';
+import { AskEndo, Button, Column, DemoBadge, Row, Text } from '@/components/ui';
+import { useAccount, useEndoTask, useJournalWrite } from '@/hooks';
+import { radius, space, themedStyles } from '@/theme';
+
+export function SmallerStepOffer({ scene }: { scene: SceneView }): ReactElement {
+  const { card } = scene;
+  const { endo } = useAccount();
+  const write = useJournalWrite();
+  const { task, start, clear } = useEndoTask<SmallerStep>(`smallerStep:${card.id}`);
+  const proposal = task?.status === 'done' ? task.result : null;
+  const settle = async (newPath: string, done: string): Promise<void> => {
+    if (await write((journal) => settlePlan(journal, card.id, newPath), done)) clear();
+  };
+
+  return (
+    <Column gap="sm" style={useStyles().offer}>
+      {proposal ? (
+        <>
+          <Row spread wrap>
+            <Text variant="overline" ink="green">
+              A smaller step
+            </Text>
+            {proposal.demo && <DemoBadge />}
+          </Row>
+          <Text variant="strong">{proposal.newPath}</Text>
+          <Text variant="small" ink="secondary">
+            {proposal.why}
+          </Text>
+          <Button label="Use this step" onPress={() => settle(proposal.newPath, 'New Path updated')} />
+        </>
+      ) : (
+        <>
+          <Text variant="small">
+            The old loop has won a few times in a row. That usually means the step is too big, not that you are failing.
+          </Text>
+          <AskEndo
+            label="Make the step smaller"
+            icon="resize-outline"
+            task={task}
+            clear={clear}
+            progress="Endo is looking at what happened"
+            onAsk={() => start((signal) => proposeSmallerStep(endo, scene, signal))}
+          />
+        </>
+      )}
+      <Button label="Keep mine" variant="plain" size="sm" onPress={() => settle(card.newPath, 'Keeping your plan')} />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  offer: {
+    padding: space.md,
+    paddingBottom: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.green.shape,
+  },
+}));

@@ -1,0 +1,37 @@
+import { LIMITS, type SceneCard } from '@growth-journal/contract';
+import { tryCard } from '@growth-journal/journal';
+import { useState, type ReactElement } from 'react';
+import { Dialog, Field, FormProblem, Notice } from '@/components/ui';
+import { useAccount, useScenes, useSubmission } from '@/hooks';
+import { notifier } from '@/lib/notifier';
+import { showToast } from '@/stores';
+
+export function TryDialog({ card, onClose }: { card: SceneCard; onClose: () => void }): ReactElement {
+  const { journal } = useAccount();
+  const [plan, setPlan] = useState(card.newPath);
+  const other = useScenes(card.qualityId, 'trying').data?.find((scene) => scene.card.id !== card.id);
+  const { submit, error } = useSubmission(async () => {
+    await tryCard(journal, card.id, plan);
+    notifier.schedule(card.id);
+    onClose();
+    showToast({ message: 'When the cue comes, check in from Home' });
+  });
+  return (
+    <Dialog
+      title="Make it yours"
+      message="Read the plan once more and picture the cue. It sticks best in your own words."
+      onClose={onClose}
+      action={{ label: 'Start trying', onPress: submit }}
+    >
+      <Field label="My plan" value={plan} onChangeText={setPlan} lines={4} limit={LIMITS.cardText} />
+      {other && (
+        <Notice
+          tone="amber"
+          icon="footsteps-outline"
+          message={`You are already trying “${other.card.title}”. One at a time works best, but it is your call.`}
+        />
+      )}
+      <FormProblem error={error} />
+    </Dialog>
+  );
+}

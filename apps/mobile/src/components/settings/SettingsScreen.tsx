@@ -1,0 +1,70 @@
+import { exportJournal } from '@growth-journal/journal';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Card, FormProblem, ListRow, Screen } from '@/components/ui';
+import { useAccount, useJournalWrite, useQualities, useSignOut } from '@/hooks';
+import { offerJsonFile } from '@/lib/saveFile';
+import { EXPORT_FILE } from '@/lib/session';
+import { counted } from '@/lib/wording';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { SyncRows } from './SyncRows';
+
+export function SettingsScreen(): ReactElement {
+  const { user } = useAccount();
+  const { all, active } = useQualities();
+  const write = useJournalWrite();
+  const signOut = useSignOut();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Screen title="Settings">
+      <Card variant="rows">
+        <ListRow icon="person-outline" tone="green" label={user.displayName} value={user.email} />
+        <SyncRows />
+      </Card>
+      <Card variant="rows">
+        {all.map(({ id, name, status, dimensions }) => (
+          <ListRow
+            key={id}
+            icon={status === 'archived' ? 'archive-outline' : 'leaf-outline'}
+            tone={status === 'archived' ? 'neutral' : 'green'}
+            label={name}
+            value={`${status === 'archived' ? 'Archived, ' : id === active?.id ? 'Growing now, ' : ''}${counted(dimensions.length, 'Dimension')}`}
+            onPress={() => router.push(`/quality/${id}`)}
+          />
+        ))}
+        <ListRow icon="add" label="Add a Quality" onPress={() => router.push('/add-quality')} />
+      </Card>
+      <Card variant="rows">
+        <ListRow
+          icon="eye-off-outline"
+          label="Word rules"
+          value="What is always or never hidden from Endo"
+          onPress={() => router.push('/word-rules')}
+        />
+        <ListRow
+          icon="download-outline"
+          label="Export"
+          value="Everything, as one JSON file"
+          onPress={() => write(async (journal) => offerJsonFile(EXPORT_FILE, await exportJournal(journal, user)))}
+        />
+        <ListRow
+          icon="heart-outline"
+          label="Get support"
+          value="Helplines near you"
+          onPress={() => router.push('/support')}
+        />
+      </Card>
+      <Card variant="rows">
+        <ListRow
+          icon="log-out-outline"
+          label="Sign out"
+          value={signOut.isPending ? 'Syncing first' : undefined}
+          onPress={signOut.submit}
+        />
+        <ListRow icon="trash-outline" tone="rose" label="Delete all my data" onPress={() => setDeleting(true)} />
+      </Card>
+      <FormProblem error={signOut.error} />
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}

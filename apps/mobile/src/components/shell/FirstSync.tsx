@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Button, ProgressBar } from '@/components/ui';
+import { useAccount, useOnline, useSignOut, useSyncStatus } from '@/hooks';
+import { describeProgress } from '@/lib/wording';
+import { useColors } from '@/theme';
+import { Interlude } from './Interlude';
+
+export function FirstSync(): ReactElement {
+  const { replicator } = useAccount();
+  const { running, progress, error } = useSyncStatus();
+  const online = useOnline();
+  const signOut = useSignOut();
+  const spinnerColor = useColors().green.shape;
+
+  if (!running && (error || !online)) {
+    return (
+      <Interlude
+        icon="cloud-offline-outline"
+        tone="amber"
+        title="Your journal has not arrived yet"
+        message={error ?? 'The first sync needs a connection.'}
+      >
+        <Button label="Retry" onPress={() => void replicator.sync()} />
+        <Button label="Sign out" variant="plain" onPress={signOut.submit} />
+      </Interlude>
+    );
+  }
+  return (
+    <Interlude
+      icon="cloud-download-outline"
+      title="Fetching your journal"
+      message={progress ? describeProgress(progress) : undefined}
+    >
+      {progress?.total ? (
+        <ProgressBar label="First sync" done={progress.done} total={progress.total} />
+      ) : (
+        <ActivityIndicator aria-label="First sync" color={spinnerColor} />
+      )}
+    </Interlude>
+  );
+}

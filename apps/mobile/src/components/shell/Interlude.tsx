@@ -1,0 +1,46 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, EmptyState } from '@/components/ui';
+import { space, themedStyles } from '@/theme';
+
+export function CentredPage({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      style={styles.page}
+      contentContainerStyle={[styles.content, { paddingTop: top + space.xl, paddingBottom: bottom + space.xl }]}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A whole screen that says why the app is not showing yet. */
+export function Interlude(props: ComponentProps<typeof EmptyState>): ReactElement {
+  return (
+    <CentredPage>
+      <EmptyState {...props} />
+    </CentredPage>
+  );
+}
+
+export function Breakdown({ onRetry, detail }: { onRetry: () => void; detail?: string }): ReactElement {
+  return (
+    <Interlude
+      icon="bandage-outline"
+      tone="rose"
+      title="Something went wrong"
+      message={detail ?? 'Your journal is safe on this device.'}
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </Interlude>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { backgroundColor: colors.page },
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingHorizontal: space.xl },
+}));

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useQualitiesQuery, useSyncSummary } from '@/hooks';
+import { FirstSync } from './FirstSync';
+import { Breakdown } from './Interlude';
+import { useStackOptions } from './useStackOptions';
+
+/** Pull first, then choose between Onboarding and Home. */
+export function JournalNavigator(): ReactElement | null {
+  const summary = useSyncSummary();
+  if (summary.error) return <Breakdown onRetry={() => void summary.refetch()} />;
+  if (!summary.data) return null;
+  return summary.data.lastSyncedAt ? <JournalStack /> : <FirstSync />;
+}
+
+function JournalStack(): ReactElement | null {
+  const qualities = useQualitiesQuery();
+  const screenOptions = useStackOptions();
+  if (!qualities.data) return qualities.error && <Breakdown onRetry={() => void qualities.refetch()} />;
+  const hasQuality = qualities.data.active !== null;
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Protected guard={hasQuality} redirectTo="onboarding">
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="reflect" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasQuality} redirectTo="(tabs)">
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './SupportCard';
+export * from './SupportOffer';

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme';
+import { Button } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Also Android's back button and Escape. */
+  onClose: () => void;
+  closeLabel?: string;
+  action?: Omit<Parameters<typeof Button>[0], 'grow'>;
+  children?: ReactNode;
+}
+
+/** Shown for as long as it is rendered. A tap outside does not close it, so typed text is safe. */
+export function Dialog({
+  title,
+  message,
+  onClose,
+  closeLabel = 'Cancel',
+  action,
+  children,
+}: DialogProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <Text variant="section" headingLevel={1}>
+              {title}
+            </Text>
+            {message && <Text ink="secondary">{message}</Text>}
+            {children}
+            <Row wrap>
+              <Button label={closeLabel} variant="tinted" tone="neutral" onPress={onClose} grow />
+              {action && <Button {...action} grow />}
+            </Row>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - space.xxl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { padding: space.xl, gap: space.lg },
+}));

@@ -1,0 +1,85 @@
+import { lengthOf } from '@growth-journal/contract';
+import type { ComponentType, ReactElement } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { radius, space, themedStyles, TOUCH_TARGET, typography, useColors } from '@/theme';
+import { Column, Row } from './Layout';
+import { Problem } from './Problem';
+import { Text } from './Text';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  value: string;
+  hideLabel?: boolean;
+  problem?: string;
+  /** A counter shows near this length. Longer text is never cut; saving it is refused. */
+  limit?: number;
+  /** More than one makes it multi-line. */
+  lines?: number;
+  input?: ComponentType<TextInputProps>;
+}
+
+const COUNT_FROM = 0.8;
+const LINE_HEIGHT = 24;
+
+export function Field({
+  label,
+  hideLabel,
+  problem,
+  limit = Infinity,
+  lines = 1,
+  input: Input = TextInput,
+  style,
+  ...rest
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const length = lengthOf(rest.value);
+  const counting = length >= limit * COUNT_FROM;
+  return (
+    <Column gap="xs">
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <Input
+        aria-label={label}
+        multiline={lines > 1}
+        // A browser's text area is two rows high unless told; a phone's grows with its text.
+        {...(Platform.OS === 'web' && ({ rows: lines } as object))}
+        placeholderTextColor={useColors().secondaryText}
+        style={[
+          styles.input,
+          lines > 1 && { minHeight: lines * LINE_HEIGHT + space.xl },
+          problem ? styles.refused : null,
+          style,
+        ]}
+        {...rest}
+      />
+      {(Boolean(problem) || counting) && (
+        <Row top>
+          <Column grow>
+            <Problem message={problem} />
+          </Column>
+          {counting && (
+            <Text variant="caption" ink={length > limit ? 'rose' : 'secondary'}>
+              {length.toLocaleString('en')} / {limit.toLocaleString('en')}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    ...typography.body,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: radius.input,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+    color: colors.text,
+    outlineColor: colors.green.shape,
+    textAlignVertical: 'top',
+  },
+  refused: { borderColor: colors.rose.shape },
+}));

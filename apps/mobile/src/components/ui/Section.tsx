@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+  children: ReactNode;
+}
+
+export function Section({ title, icon, tone = 'green', children }: SectionProps): ReactElement {
+  return (
+    <Column style={styles.section}>
+      <Row>
+        <Icon name={icon} ink={tone} />
+        <Text variant="card" headingLevel={2} grow>
+          {title}
+        </Text>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: space.sm } });

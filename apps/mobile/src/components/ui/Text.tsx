@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, useColors, type Colors, type Tone } from '@/theme';
+
+export type Ink = Tone | 'main' | 'secondary' | 'onFill';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  ink?: Ink;
+  centred?: boolean;
+  /** Takes the room left in a row. */
+  grow?: boolean;
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function inkColor(colors: Colors, ink: Ink): string {
+  if (ink === 'main') return colors.text;
+  if (ink === 'secondary') return colors.secondaryText;
+  return ink === 'onFill' ? colors.onFill : colors[ink].text;
+}
+
+export function Text({
+  variant = 'body',
+  ink = 'main',
+  centred,
+  grow,
+  headingLevel,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const color = inkColor(useColors(), ink);
+  return (
+    <NativeText
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      style={[typography[variant], styles.text, { color }, centred && styles.centred, grow && styles.grow, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import type { CoachMessage } from '@growth-journal/contract';
+import { addMessage, answerMessage } from '@growth-journal/endo';
+import { useEffect } from 'react';
+import type { Task } from '@/stores';
+import { useAccount } from './useAccount';
+import { useEndoTask } from './useEndoTask';
+
+interface Answering {
+  messageId: string;
+  lookingBack: boolean;
+}
+
+export interface Coach {
+  /** When done, the calls left today. */
+  task: Task<number | undefined, Answering> | undefined;
+  /** Resolves once the message is stored; the reply follows in `task`. */
+  send: (message: { text: string; sceneCardId?: string | null }) => Promise<void>;
+  retry: (message: CoachMessage) => void;
+}
+
+export function useCoach(qualityId: string): Coach {
+  const { endo, journal } = useAccount();
+  const { task, start } = useEndoTask<number | undefined, Answering>(`coach:${qualityId}`);
+  const answer = (message: CoachMessage): void =>
+    start((_signal, report) => {
+      report({ messageId: message.id, lookingBack: false });
+      return answerMessage(endo, message, () => report({ messageId: message.id, lookingBack: true }));
+    });
+  return {
+    task,
+    send: async (message) => answer(await addMessage(journal, { qualityId, ...message })),
+    retry: answer,
+  };
+}
+
+/** Loads the word lists and reads up on names while the person is still deciding what to ask. */
+export function useWarmEndo(): void {
+  const { endo } = useAccount();
+  // A failure here comes up again, and is shown, with the first real request.
+  useEffect(() => void endo.learn([]).catch(() => undefined), [endo]);
+}

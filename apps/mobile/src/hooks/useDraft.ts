@@ -1,0 +1,29 @@
+import { keepDraft, readDraft, type DraftKey } from '@growth-journal/journal';
+import { useEffect, useState } from 'react';
+import { useAccount } from './useAccount';
+
+export interface Drafting<Draft> {
+  /** What the person has entered so far; null until the stored draft has been read. */
+  draft: Partial<Draft> | null;
+  update: (change: Partial<Draft>) => void;
+  discard: () => void;
+}
+
+/** Form state that is written to the journal at every change, so that it outlives Back, a swipe or a kill. */
+export function useDraft<Draft extends object>(key: DraftKey): Drafting<Draft> {
+  const { journal } = useAccount();
+  const [draft, setDraft] = useState<Partial<Draft> | null>(null);
+
+  useEffect(() => {
+    void readDraft<Partial<Draft>>(journal, key)
+      .catch(() => null)
+      .then((stored) => setDraft(stored ?? {}));
+  }, [journal, key]);
+
+  const store = (next: Partial<Draft> | null): void => {
+    setDraft(next ?? {});
+    // If the disk is full the text stays on screen, and Save says so.
+    keepDraft(journal, key, next).catch(() => undefined);
+  };
+  return { draft, update: (change) => store({ ...draft, ...change }), discard: () => store(null) };
+}

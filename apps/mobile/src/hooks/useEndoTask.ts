@@ -1,0 +1,35 @@
+import { useEndoTasks, type Task } from '@/stores';
+
+type Work<Result, Progress> = (signal: AbortSignal, report: (progress: Progress) => void) => Promise<Result>;
+
+export interface EndoTask<Result, Progress> {
+  task: Task<Result, Progress> | undefined;
+  /** Does nothing while the task is already running. */
+  start: (work: Work<Result, Progress>) => void;
+  /** Cancels the task, or forgets how it ended. */
+  clear: () => void;
+}
+
+export function useEndoTask<Result, Progress = never>(key: string): EndoTask<Result, Progress> {
+  const task = useEndoTasks((tasks) => tasks[key]) as Task<Result, Progress> | undefined;
+
+  function start(work: Work<Result, Progress>): void {
+    if (useEndoTasks.getState()[key]?.status === 'running') return;
+    const controller = new AbortController();
+    const show = (next: Task<Result, Progress>): void => {
+      if (!controller.signal.aborted) useEndoTasks.setState({ [key]: next });
+    };
+    show({ status: 'running', controller });
+    work(controller.signal, (progress) => show({ status: 'running', progress, controller })).then(
+      (result) => show({ status: 'done', result }),
+      (error: unknown) => show({ status: 'failed', error }),
+    );
+  }
+
+  function clear(): void {
+    if (task?.status === 'running') task.controller.abort();
+    useEndoTasks.setState({ [key]: undefined });
+  }
+
+  return { task, start, clear };
+}

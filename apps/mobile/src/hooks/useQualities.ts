@@ -1,0 +1,69 @@
+import type { Day, Dimension, Quality } from '@growth-journal/contract';
+import { missingToUnlock, type Missing } from '@growth-journal/growth';
+import {
+  activeQuality,
+  dimensionStandings,
+  journalProgress,
+  listDimensions,
+  listQualities,
+  type DimensionStanding,
+} from '@growth-journal/journal';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useAccount } from './useAccount';
+import { useJournalQuery } from './useJournalQuery';
+
+export interface QualityWithDimensions extends Quality {
+  dimensions: Dimension[];
+}
+
+interface Qualities {
+  all: QualityWithDimensions[];
+  active: QualityWithDimensions | null;
+  today: Day;
+}
+
+/** What nearly every screen needs. It is read once, before any of them shows, and kept current. */
+export function useQualitiesQuery(): UseQueryResult<Qualities> {
+  const { journal } = useAccount();
+  return useQuery({
+    queryKey: ['qualities'],
+    meta: { reads: ['profile', 'quality', 'dimension'] },
+    queryFn: async () => {
+      const all = await Promise.all(
+        (await listQualities(journal)).map(async (quality) => ({
+          ...quality,
+          dimensions: await listDimensions(journal, quality.id),
+        })),
+      );
+      const activeId = (await activeQuality(journal))?.id;
+      return { all, active: all.find(({ id }) => id === activeId) ?? null, today: journal.today() };
+    },
+  });
+}
+
+export function useQualities(): Qualities {
+  // The cache is emptied on sign-out, a frame before the screens go.
+  return useQualitiesQuery().data ?? { all: [], active: null, today: '1970-01-01' };
+}
+
+export function useToday(): Day {
+  return useQualities().today;
+}
+
+export function useQualityOf(dimensionId: string): { quality?: QualityWithDimensions; dimension?: Dimension } {
+  const isIt = ({ id }: Dimension): boolean => id === dimensionId;
+  const quality = useQualities().all.find(({ dimensions }) => dimensions.some(isIt));
+  return { quality, dimension: quality?.dimensions.find(isIt) };
+}
+
+export function useMissingToUnlock(qualityId: string): UseQueryResult<Missing> {
+  return useJournalQuery(['missing', qualityId], ['moment', 'dimension'], async (journal) =>
+    missingToUnlock(await journalProgress(journal, qualityId)),
+  );
+}
+
+export function useStandings(qualityId: string): UseQueryResult<DimensionStanding[]> {
+  return useJournalQuery(['standings', qualityId], ['moment', 'dimension'], (journal) =>
+    dimensionStandings(journal, qualityId, 'person'),
+  );
+}

@@ -1,0 +1,73 @@
+import type { ServerInfo, User } from '@growth-journal/contract';
+import { AnalysisQueue, createEndo, type Endo } from '@growth-journal/endo';
+import { retireDemoOutput, syncSummary, type Journal } from '@growth-journal/journal';
+import type { Remote } from '@growth-journal/remote';
+import { createReplicator, type Replicator } from '@growth-journal/replication';
+import { focusManager, onlineManager, queryOptions } from '@tanstack/react-query';
+import { openJournal } from './database';
+import { queryClient, refreshQueries, refreshQueriesFrom } from './queryClient';
+
+/** Everything that runs for the signed-in person. */
+export interface Account {
+  user: User;
+  journal: Journal;
+  endo: Endo;
+  replicator: Replicator;
+  close(): Promise<void>;
+}
+
+export const SYNC_SUMMARY = 'syncSummary';
+
+export function serverInfoQuery(remote: Remote): ReturnType<typeof queryOptions<ServerInfo>> {
+  return queryOptions<ServerInfo>({ queryKey: ['serverInfo'], queryFn: () => remote.serverInfo(), staleTime: 10_000 });
+}
+
+export async function openAccount(user: User, remote: Remote): Promise<Account> {
+  const journal = await openJournal(user.id);
+  const endo = createEndo(journal, remote, user);
+  const replicator = createReplicator({ journal, remote });
+  const analysis = new AnalysisQueue(endo);
+  let open = true;
+
+  // Word rules and "Keep from Endo" arrive with the first sync, so nothing is analysed before it.
+  async function steerAnalysis(): Promise<void> {
+    const { lastSyncedAt } = await syncSummary(journal);
+    if (open) await analysis.setOnline(onlineManager.isOnline() && lastSyncedAt !== null);
+  }
+
+  async function catchUp(): Promise<void> {
+    if (!onlineManager.isOnline()) return analysis.setOnline(false);
+    await Promise.all([replicator.sync(), steerAnalysis()]);
+    if (open && (await queryClient.fetchQuery(serverInfoQuery(remote))).ai === 'gemini')
+      await retireDemoOutput(journal);
+  }
+
+  // Each part shows its own failure, and the next launch, foreground or reconnection tries again.
+  const inBackground = (work: () => Promise<void>): void => void work().catch(() => undefined);
+
+  const stops = [
+    refreshQueriesFrom(journal),
+    onlineManager.subscribe(() => inBackground(catchUp)),
+    focusManager.subscribe((focused) => focused && inBackground(catchUp)),
+    replicator.subscribe(() => {
+      if (replicator.status().running) return;
+      refreshQueries(({ queryKey }) => queryKey[0] === SYNC_SUMMARY);
+      inBackground(steerAnalysis);
+    }),
+  ];
+  inBackground(catchUp);
+
+  return {
+    user,
+    journal,
+    endo,
+    replicator,
+    async close() {
+      open = false;
+      for (const stop of stops) stop();
+      analysis.stop();
+      await replicator.stop();
+      await journal.close();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './confirmation';
+export * from './endo';
+export * from './session';
+export * from './toast';
