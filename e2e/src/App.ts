@@ -1,0 +1,99 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** The app as a person works it: by the roles and names of what is on screen. */
+export class App {
+  constructor(
+    readonly page: Page,
+    readonly url: string,
+  ) {}
+
+  role(role: Parameters<Page['getByRole']>[0], name?: string | RegExp): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.role('button', name);
+  }
+
+  field(name: string): Locator {
+    return this.role('textbox', name);
+  }
+
+  /** Screens behind the current one stay in the page, hidden. */
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  tap(name: string | RegExp): Promise<void> {
+    return this.button(name).click();
+  }
+
+  /** Taps a button of the dialog or sheet in front. */
+  answer(name: string): Promise<void> {
+    return this.role('dialog').last().getByRole('button', { name, exact: true }).click();
+  }
+
+  async goTo(...tabs: string[]): Promise<void> {
+    for (const tab of tabs) await this.role('tab', tab).click();
+  }
+
+  /** Has the stand-in sign-in take this browser for the person called `name`. */
+  async actAs(name: string): Promise<void> {
+    await this.page.route('**/auth/google', (route) => route.continue({ postData: { idToken: `stand-in:${name}` } }));
+  }
+
+  async signIn(name: string): Promise<void> {
+    await this.actAs(name);
+    await this.page.goto(this.url);
+    await this.tap('Continue with Google');
+    await expect(this.role('heading', /^(Home|Welcome)$/)).toBeVisible({ timeout: 120_000 });
+    await this.page.unrouteAll();
+  }
+
+  async restart(path = '/'): Promise<void> {
+    await this.page.goto(this.url + path);
+    await expect(this.role('heading').first()).toBeVisible();
+  }
+
+  setOffline(offline: boolean): Promise<void> {
+    return this.page.context().setOffline(offline);
+  }
+
+  async startQuality(name = 'Confidence'): Promise<void> {
+    await this.tap(new RegExp(`^${name}`));
+    await this.tap('Save');
+    await expect(this.role('radio', name)).toBeChecked();
+  }
+
+  async loadSample(): Promise<void> {
+    await this.tap('Or explore a sample journal');
+    await expect(this.text('Endo is unlocked')).toBeVisible();
+    await expect(this.text(/Analysing|Analysis pending/)).toHaveCount(0);
+  }
+
+  async capture(text: string): Promise<void> {
+    await this.tap('Quick Capture');
+    await this.field('What just happened?').fill(text);
+    await this.answer('Save');
+    await expect(this.role('dialog')).toHaveCount(0);
+  }
+
+  /** A moment's row, by some of its words. */
+  row(words: string): Locator {
+    return this.page.getByRole('button').filter({ hasText: words });
+  }
+
+  async say(message: string): Promise<void> {
+    await this.field('Message to Endo').fill(message);
+    await this.tap('Send');
+  }
+
+  async sync(): Promise<void> {
+    await this.tap('Settings');
+    const pulled = this.page.waitForResponse('**/sync/pull*');
+    await this.tap('Sync now');
+    await pulled;
+    await expect(this.text('Up to date')).toBeVisible();
+    await this.tap('Back');
+  }
+}

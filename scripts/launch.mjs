@@ -1,0 +1,60 @@
+// Every npm script comes through here, so that each sets a fresh clone up by itself. It runs on Node 20.
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { ASIDE, ROOT, run } from './commands.mjs';
+import { provideChromium, setUp } from './setUp.mjs';
+
+const [task, ...args] = process.argv.slice(2);
+
+const turbo = (name) =>
+  run('turbo', ['run', name, '--output-logs=errors-only', '--ui=stream'], {
+    ...ASIDE,
+    env: { ...process.env, EXPO_UNSTABLE_HEADLESS: '1' },
+  });
+const runSource = (file) => run('node', ['--import', 'tsx', file, ...args]);
+
+async function prepareBrowser() {
+  await provideChromium();
+  await turbo('build');
+}
+
+const TASKS = {
+  async start() {
+    console.error('Building what has changed; the first time takes about a minute.');
+    await turbo('build');
+    if (existsSync(join(ROOT, '.env'))) process.loadEnvFile(join(ROOT, '.env'));
+    process.env.DATA_DIR ||= join(ROOT, '.data');
+    process.env.WEB_DIR ||= resolve(ROOT, 'apps/mobile/dist');
+    await runSource('apps/server/src/main.ts');
+  },
+  phone: () => run('pnpm', ['--dir', 'apps/mobile', 'run', 'dev', ...args]),
+  async test() {
+    await run('eslint', ['--max-warnings=0', '.']);
+    await turbo('typecheck');
+    await run('vitest', ['run']);
+    await run('pnpm', ['--dir', 'apps/mobile', 'run', 'test']);
+    await TASKS.e2e();
+  },
+  async e2e() {
+    await prepareBrowser();
+    await run('pnpm', ['--dir', 'e2e', 'exec', 'playwright', 'test', ...args]);
+  },
+  bundles: async () => {
+    await turbo('build:phone');
+  },
+  eval: () => runSource('eval/src/main.ts'),
+  async bench() {
+    await prepareBrowser();
+    await runSource('bench/src/main.ts');
+  },
+  async prepare() {
+    await turbo('build');
+    await run('node', ['scripts/bundle.mjs'], ASIDE);
+  },
+};
+
+// npm runs `prepare` to build the installable package. pnpm runs it after every install, our own included.
+if (task !== 'prepare' || !process.env.npm_config_user_agent?.startsWith('pnpm')) {
+  await setUp();
+  await TASKS[task]();
+}
