@@ -1,0 +1,3 @@
+export * from './labelledJournal';
+export * from './loadAnalysed';
+export * from './signIn';

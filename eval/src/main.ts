@@ -1,0 +1,43 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import type { Report, SuiteOptions } from './report';
+import { anonymiserSuite } from './suites/anonymiser';
+import { coachSuite } from './suites/coach';
+import { crisisSuite } from './suites/crisis';
+import { lookbackSuite } from './suites/lookback';
+import { scenesSuite } from './suites/scenes';
+
+const SUITES = new Map<string, (file: string, options: SuiteOptions) => Promise<Report>>([
+  ['anonymiser', anonymiserSuite],
+  ['crisis', crisisSuite],
+  ['lookback', lookbackSuite],
+  ['scenes', scenesSuite],
+  ['coach', coachSuite],
+]);
+
+/** npm runs scripts from the project's root; paths are meant from where the command was typed. */
+const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
+
+let doing = '';
+try {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { json: { type: 'boolean' }, exchange: { type: 'string' } },
+  });
+  const [name = '', ...files] = positionals;
+  const suite = SUITES.get(name);
+  if (!suite || files.length === 0) {
+    throw new Error(`Usage: npm run eval -- <${[...SUITES.keys()].join('|')}> <file>... [--json] [--exchange DIR]`);
+  }
+  for (const file of files) {
+    doing = `${file}: `;
+    const { rows, raw } = await suite(typedPath(file), { exchange: values.exchange && typedPath(values.exchange) });
+    console.log(file);
+    console.table(rows);
+    if (values.json) console.log(JSON.stringify(raw));
+  }
+} catch (error) {
+  console.error(doing + (error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message));
+  process.exitCode = 1;
+}
