@@ -11,5 +11,5 @@ export const LAUNCH: LaunchOptions = {
 export const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
-  timezoneId: 'Europe/London',
+  timezoneId: 'UTC',
 };

@@ -1,0 +1,192 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startGeminiStandIn } from '@growth-journal/server';
+import { chromium } from '@playwright/test';
+import { OAuth2Server } from 'oauth2-mock-server';
+import { App, LAUNCH, PHONE } from '../src';
+import { expect, PERSON, serve, story, test } from './fixtures';
+
+test('the sample journal, a card and a cited reply outlive server and browser; Gemini then replaces demo output', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'growth-journal-'));
+  const gemini = await startGeminiStandIn();
+  let PORT = '0';
+  async function visit(env, use) {
+    const server = await serve({ DATA_DIR: join(folder, 'server'), PORT, ...env });
+    PORT = new URL(server.url).port;
+    const browser = await chromium.launchPersistentContext(join(folder, 'browser'), { ...LAUNCH, ...PHONE });
+    await use(new App(await browser.newPage(), server.url)).finally(() => browser.close().then(server.close));
+  }
+  try {
+    await visit({}, async (app) => {
+      await app.signIn(PERSON);
+      await app.loadSample();
+      await app.goTo('Endo');
+      await app.say('What about the twins?');
+      await expect(app.role('link', /^Moment of/)).toBeVisible();
+      await app.goTo('Scenes');
+      await app.tap('Find scenes');
+      await expect(app.role('article')).toContainText('Demo output');
+    });
+    await visit({}, async (app) => {
+      await app.restart('/endo');
+      await expect(app.role('link', /^Moment of/)).toBeVisible();
+      await app.goTo('Scenes');
+      await expect(app.role('article')).toContainText('Seen in 5 moments');
+      await app.sync();
+    });
+    await visit({ GEMINI_API_KEY: 'key', GEMINI_BASE_URL: gemini.url }, async (app) => {
+      await app.restart('/endo');
+      await app.goTo('Scenes');
+      await expect.poll(() => gemini.requests.flatMap(({ data }) => data.items).length).toBe(90);
+      await expect(app.text('What do you keep doing?')).toBeVisible();
+      await app.goTo('Home');
+      await expect(app.text('Demo output')).toHaveCount(0);
+    });
+  } finally {
+    await gemini.close();
+    rmSync(folder, { recursive: true });
+  }
+});
+
+test('Google sign-in through the popup, against a mock provider', async ({ page }) => {
+  const provider = new OAuth2Server();
+  await provider.issuer.keys.generate('RS256');
+  await provider.start(0, '127.0.0.1');
+  const address = `http://127.0.0.1:${provider.address().port}`;
+  const server = await serve({
+    GOOGLE_WEB_CLIENT_ID: 'web-client',
+    GOOGLE_ISSUER: provider.issuer.url,
+    GOOGLE_AUTHORIZATION_URL: `${address}/authorize`,
+    GOOGLE_KEYS_URL: `${address}/jwks`,
+  });
+  // The mock signs tokens but has no `response_type=id_token`, so its authorisation page is played here.
+  let refuse = true;
+  await page.context().route(`${address}/authorize*`, async (route) => {
+    const asked = Object.fromEntries(new URL(route.request().url()).searchParams);
+    expect(asked).toMatchObject({ response_type: 'id_token', scope: 'openid email profile' });
+    const claims = {
+      sub: '7',
+      aud: asked.client_id,
+      nonce: asked.nonce,
+      email: 'ines@example.com',
+      email_verified: true,
+      name: 'Inês',
+    };
+    const id_token = await provider.issuer.buildToken({
+      scopesOrTransform: (_header, payload) => Object.assign(payload, claims),
+    });
+    const answer = new URLSearchParams({ state: asked.state, ...(refuse ? { error: 'access_denied' } : { id_token }) });
+    await route.fulfill({ status: 302, headers: { location: `${asked.redirect_uri}#${answer}` } });
+  });
+  try {
+    const app = new App(page, server.url);
+    await page.goto(server.url);
+    await app.tap('Continue with Google');
+    await expect(app.role('alert')).toContainText('Google did not complete the sign-in');
+    refuse = false;
+    await app.tap('Retry');
+    await expect(app.role('heading', 'Welcome')).toBeVisible();
+    await expect(app.button(/sample journal/)).toHaveCount(0);
+    await app.tap('Settings');
+    await expect(app.text('ines@example.com')).toBeVisible();
+  } finally {
+    await page.close();
+    await server.close();
+    await provider.stop();
+  }
+});
+
+test('a network failure at sign-in shows inline, with Retry', async ({ app, page }) => {
+  await page.goto(app.url);
+  await expect(app.text(/For adults.*Google Gemini/)).toBeVisible();
+  await app.setOffline(true);
+  await app.tap('Continue with Google');
+  await expect(app.role('alert')).toContainText('Could not reach the server');
+  await app.setOffline(false);
+  await app.tap('Retry');
+  await expect(app.role('heading', 'Welcome')).toBeVisible();
+});
+
+test('a 401 returns to Sign-in and keeps unsynced work for that account alone', async ({ app, open, page }) => {
+  await open(story(0));
+  await page.route('**/sync/push', (route) => route.fulfill({ status: 401, json: { message: 'Expired' } }));
+  await app.capture('Not sent yet');
+  await expect(app.text('Your session ended')).toBeVisible();
+  await page.unrouteAll();
+
+  await app.actAs('Someone Else');
+  await app.tap('Continue with Google');
+  await app.startQuality();
+  await expect(app.text('Capture your first moment')).toBeVisible();
+  await app.tap('Settings');
+  await app.tap('Sign out');
+  await expect(app.button('Continue with Google')).toBeVisible();
+  await app.signIn(PERSON);
+  await expect(app.row('Not sent yet')).toBeVisible();
+});
+
+test('signing out warns of unsynced work, and otherwise pushes first', async ({ app, open }) => {
+  await open(story(0));
+  await app.setOffline(true);
+  await app.capture('Written on the train');
+  await app.tap('Settings');
+  await expect(app.text('1 change waiting')).toBeVisible();
+  await app.tap('Sign out');
+  await expect(app.role('dialog')).toContainText('1 unsynced change');
+  await app.answer('Cancel');
+  await app.setOffline(false);
+  await app.tap('Sign out');
+  await app.actAs(PERSON);
+  await app.tap('Continue with Google');
+  await expect(app.row('Written on the train')).toBeVisible();
+});
+
+test('deleting all data needs the typed word, clears nothing if the server fails, and then clears every device', async ({
+  app,
+  open,
+  otherDevice,
+  page,
+}) => {
+  await open(story(1));
+  const other = await otherDevice();
+  await app.tap('Settings');
+  await app.tap('Delete all my data');
+  await expect(app.button('Delete everything')).toBeDisabled();
+  await app.field('Type DELETE to confirm').fill('delete ');
+  await page.route('**/account', (route) => route.abort(), { times: 1 });
+  await app.answer('Delete everything');
+  await expect(app.role('alert')).toContainText('Could not reach the server');
+  await app.answer('Delete everything');
+  await expect(app.text('all its data have been deleted')).toBeVisible();
+
+  await other.page.reload();
+  await expect(other.text('This account was deleted')).toBeVisible();
+  await other.signIn(PERSON);
+  await expect(other.role('heading', 'Welcome')).toBeVisible();
+});
+
+test('a record that the server refuses stays on the device, and Settings says why', async ({ app, open, page }) => {
+  await open(story(0));
+  await page.route('**/sync/push', async (route) => {
+    const body = route.request().postDataJSON();
+    await route.continue({
+      postData: { ...body, records: body.records.map((record) => ({ ...record, resistance: 99 })) },
+    });
+  });
+  await app.capture('Refused one');
+  await app.tap('Settings');
+  await app.tap('Sync now');
+  await app.tap(/refused a moment.*Resistance is a whole number/);
+  await expect(app.text('Refused one')).toBeVisible();
+});
+
+test('a second tab explains itself, and takes over when the first closes', async ({ app, open, page }) => {
+  await open(story(1));
+  const second = new App(await page.context().newPage(), app.url);
+  await second.page.goto(app.url);
+  await expect(second.text('open in another tab')).toBeVisible();
+  await app.capture('From the first tab');
+  await page.close();
+  await expect(second.row('From the first tab')).toBeVisible();
+});
