@@ -90,7 +90,7 @@ test('acceptance 7: a Scene Card shows its loop and path, and trying it survives
   await app.goTo('Endo', 'Scenes');
   await app.tap('Find scenes');
   await expect(app.role('article')).toContainText(
-    /Mental Loop.+familiar way out.+New Path.+If I notice.+Seen in 5 moments/,
+    /Mental Loop.+familiar way out.+New PathIf I notice.+Seen in 5 moments/,
   );
   await app.tap('Try this path');
   await app.answer('Start trying');
@@ -109,7 +109,7 @@ test('acceptance 8: a Dimension quiet for 15 days is outlined, and opens its cha
   );
   await app.goTo('Map');
   const bubble = (name) => app.role('group', 'Bubbles').getByRole('button', { name });
-  await expect(bubble('Speaking Up')).toHaveAccessibleName(/Strength 72, 1 moment. Needs attention/);
+  await expect(bubble('Speaking Up')).toHaveAccessibleName(/72 strength, 1 moment. Needs attention/);
   await expect(bubble('Speaking Up').locator('circle[stroke]')).toHaveCount(1);
   await expect(bubble('Owning My Work').locator('circle[stroke]')).toHaveCount(0);
   await bubble('Speaking Up').click();

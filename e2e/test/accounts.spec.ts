@@ -91,7 +91,7 @@ test('Google sign-in through the popup, against a mock provider', async ({ page 
     await app.tap('Settings');
     await expect(app.text('ines@example.com')).toBeVisible();
   } finally {
-    await page.close();
+    await page.context().close();
     await server.close();
     await provider.stop();
   }

@@ -4,7 +4,7 @@ const BYTES_PER_TOKEN = 4;
 /** A moment's alias, date and other fields, as JSON. */
 const TOKENS_BESIDE_TEXT = 30;
 
-export function estimatedTokens({ bytes }: MomentOutline): number {
+function estimatedTokens({ bytes }: MomentOutline): number {
   return Math.ceil(bytes / BYTES_PER_TOKEN) + TOKENS_BESIDE_TEXT;
 }
 
@@ -31,12 +31,12 @@ export function spreadOverTime(
   stretchCount: number,
   worth: (outline: MomentOutline) => number,
 ): MomentOutline[] {
-  const size = Math.ceil(outlines.length / stretchCount);
+  const size = outlines.length / stretchCount;
   const stretches = Array.from({ length: stretchCount }, (_, index) =>
     outlines
-      .slice(index * size, (index + 1) * size)
+      .slice(Math.round(index * size), Math.round((index + 1) * size))
       .map((outline) => ({ outline, worth: worth(outline) }))
       .sort((a, b) => b.worth - a.worth),
   );
-  return Array.from({ length: size }, (_, rank) => stretches.flatMap((stretch) => stretch[rank]?.outline ?? [])).flat();
+  return Array.from({ length: Math.ceil(size) }, (_, rank) => stretches.flatMap((stretch) => stretch[rank]?.outline ?? [])).flat();
 }

@@ -1,13 +1,12 @@
 import { patternsRoute, PATTERNS, shorten, type PatternReport } from '@growth-journal/contract';
 import { addDays, dayOfMoment, daysBetween, UNLOCKS } from '@growth-journal/growth';
 import { journalSpan, momentOutlines, RuleError, type MomentOutline, type Reader } from '@growth-journal/journal';
-import { spreadOverTime, takeWithin } from './budget';
+import { spreadOverTime, takeWithin, totalTokens } from './budget';
 import type { Endo } from './endo';
 import { mapInSlices } from './pacing';
 import { outgoingQuality, sendableMoments } from './privacy/outgoing';
 
 const TOKENS_PER_HALF = 15_000;
-const STRETCHES_PER_HALF = 150;
 const PERIOD_DAYS = 365;
 
 /** The year up to the latest moment, or the whole journal if that year is too thin to compare. Newest first. */
@@ -28,8 +27,9 @@ export async function writePatternReport(endo: Endo, qualityId: string, signal?:
   const [earlier, later] = await Promise.all(
     [true, false].map(async (isEarlier) => {
       const half = outlines.filter(({ day }) => day <= midpoint === isEarlier);
-      // Strong feeling is where self-talk shows.
-      const candidates = spreadOverTime(half, STRETCHES_PER_HALF, ({ score }) => Math.abs(score ?? 0));
+      // As many stretches as moments fit, and from each the most strongly felt: that is where self-talk shows.
+      const fitting = Math.ceil(half.length * Math.min(1, TOKENS_PER_HALF / totalTokens(half)));
+      const candidates = spreadOverTime(half, fitting, ({ score }) => Math.abs(score ?? 0));
       const ids = takeWithin(TOKENS_PER_HALF, candidates).map(({ id }) => id);
       return mapInSlices(await sendableMoments(journal, ids), (moment) => ({
         date: dayOfMoment(moment),

@@ -45,9 +45,6 @@ export function Bubbles({ standings }: { standings: DimensionStanding[] }): Reac
               <Circle cx={r} cy={r} r={attention ? r - 5 : r} fill={strengthColor(colors, strength)} />
             </Svg>
             {/* A bubble cannot grow with the text; the list below repeats it at any size. */}
-            <Text allowFontScaling={false} style={r < ROOMY_RADIUS ? styles.smallFigure : styles.figure}>
-              {strength ?? '–'}
-            </Text>
             <Text
               allowFontScaling={false}
               numberOfLines={r < ROOMY_RADIUS ? 1 : 2}
@@ -55,6 +52,9 @@ export function Bubbles({ standings }: { standings: DimensionStanding[] }): Reac
               style={[styles.name, { maxWidth: 1.6 * r }]}
             >
               {dimension.name}
+            </Text>
+            <Text allowFontScaling={false} style={r < ROOMY_RADIUS ? styles.smallFigure : styles.figure}>
+              {strength ?? '–'}
             </Text>
           </Touchable>
         );

@@ -17,6 +17,6 @@ export function strengthColor({ strengthScale, neutral }: Colors, strength: numb
 }
 
 export function describeStanding({ momentCount, strength, attention }: DimensionStanding): string {
-  const parts = [strength === null ? 'No strength yet' : `Strength ${strength}`, counted(momentCount, 'moment')];
+  const parts = [strength === null ? 'No strength yet' : `${strength} strength`, counted(momentCount, 'moment')];
   return parts.join(', ') + (attention ? `. ${ATTENTION_REASONS[attention]}` : '');
 }

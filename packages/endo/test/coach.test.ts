@@ -1,0 +1,162 @@
+import { coachRoute, DAY_MS } from '@growth-journal/contract';
+import { deleteMoment, purgeDeleted, setKeptFromEndo, setWordRule } from '@growth-journal/journal';
+import { describe, expect, test } from 'vitest';
+import { addMessage, answerMessage, lookBack, plainText, readThread } from '../src';
+import { blocked, cutOff, useStack } from './support/stack';
+
+const stack = useStack();
+const lastSent = () => stack.gemini.requests.at(-1).data;
+
+/** Sends a message. The model gives these answers in turn, with `@0` standing for the first moment's alias. */
+async function say(text, ...answers) {
+  stack.gemini.scripts.coach = ({ data }, canned) => {
+    const answer = JSON.stringify(answers.shift() ?? canned());
+    return { answer: JSON.parse(answer.replace(/@(\d+)/g, (_, index) => data.moments[index].alias)) };
+  };
+  stack.clock.now += 1000;
+  await answerMessage(stack.endo, await addMessage(stack.journal, { qualityId: stack.qualityId, text }));
+  return (await readThread(stack.journal, stack.qualityId, 1))[0];
+}
+
+test('a message goes out with the latest 30 moments, the last 12 messages and an overview', async () => {
+  for (let index = 0; index < 35; index++) await stack.write(`Moment ${index}`, { tags: ['work'] });
+  for (let turn = 0; turn < 8; turn++) await say(`Turn ${turn}`, { text: `Reply ${turn}` });
+  const { moments, messages, overview } = lastSent();
+  expect([moments.length, moments[0].text, messages.length, messages.at(-1).text]).toEqual([
+    30,
+    'Moment 5',
+    12,
+    'Turn 7',
+  ]);
+  expect(overview).toMatchObject({
+    today: '2027-01-06',
+    journal: { momentCount: 35 },
+    commonTags: ['work'],
+    dimensions: [{ name: 'Speaking Up', strength: 60, needsAttention: null }, { strength: null }],
+  });
+});
+
+describe('citations and quotes', () => {
+  test('an unknown alias is dropped, and a bare list of aliases still cites', async () => {
+    const { id } = await stack.write('Spoke up');
+    const reply = await say('Hi', { text: 'You did it [[zzzz]].', citedAliases: ['@0', 'yyyy'] });
+    expect([plainText(reply), reply.message.citedMomentIds]).toEqual(['You did it. (2027-01-06)', [id]]);
+  });
+
+  test('a wrong quote is asked about once more', async () => {
+    await stack.write('I kept quiet');
+    const reply = await say('Hi', { text: 'You wrote "I am a coward".' }, { text: 'You wrote “kept quiet” [[@0]].' });
+    expect(lastSent().draft.wrongQuotes).toEqual(['I am a coward']);
+    expect(plainText(reply)).toBe('You wrote “kept quiet” (2027-01-06).');
+  });
+
+  test('if it is still wrong, the claim is left out with its citation', async () => {
+    await stack.write('I kept quiet');
+    const stubborn = {
+      text: 'That is hard. You wrote "I am a coward. Truly." [[@0]] What would help?',
+      citedAliases: ['@0'],
+    };
+    const reply = await say('Hi', stubborn, stubborn);
+    expect([plainText(reply), reply.message.citedMomentIds]).toEqual(['That is hard. What would help?', []]);
+    expect(stack.gemini.requests).toHaveLength(2);
+  });
+
+  test('a quote with no citation gets one', async () => {
+    const { id } = await stack.write('I kept quiet');
+    expect((await say('Hi', { text: 'You "kept quiet".' })).message.citedMomentIds).toEqual([id]);
+  });
+});
+
+describe('what was withdrawn does not go out again', () => {
+  test.each([
+    ['kept', (id) => setKeptFromEndo(stack.journal, id, true)],
+    ['deleted', (id) => deleteMoment(stack.journal, id)],
+  ])('a reply or card that quotes a moment since %s', async (_how, withdraw) => {
+    const { id } = await stack.write('I hid in the stationery cupboard');
+    const card = {
+      title: 'Hiding',
+      mentalLoop: 'You hid in the Stationery Cupboard again.',
+      newPath: 'If so, then I stay.',
+    };
+    await stack.journal.write((tx) =>
+      tx.create('sceneCard', { ...card, qualityId: stack.qualityId, status: 'trying', sourceMomentIds: [id] }),
+    );
+    await say('Hi', { text: 'You wrote "the stationery cupboard".' });
+    await say('Go on', { text: 'Tell me more.' });
+    expect(lastSent().messages[1].text).toBe('You wrote "the stationery cupboard". (2027-01-06)');
+
+    await withdraw(id);
+    await say('And now?', { text: 'Well.' });
+    expect(lastSent().overview.pathsBeingTried).toMatchObject([{ mentalLoop: 'You … again.', newPath: card.newPath }]);
+    stack.clock.now += 31 * DAY_MS;
+    await purgeDeleted(stack.journal);
+    await say('And later?', { text: 'Well.' });
+    expect(JSON.stringify(stack.gemini.requests.slice(-2))).not.toMatch(/cupboard/i);
+  });
+
+  test('a new word rule covers earlier messages', async () => {
+    await say('The hospital again', { text: 'The hospital is hard.' });
+    await setWordRule(stack.journal, 'Hospital', true);
+    await say('Yes', { text: 'Go on.' });
+    expect(lastSent().messages.map(({ text }) => text)).toEqual(['The [WORD1] again', 'The [WORD1] is hard.', 'Yes']);
+  });
+});
+
+describe('looking back', () => {
+  test('it finds other forms of a word, names and unspaced scripts, and prefers the dates asked for', async () => {
+    const texts = ['The babies cried', 'Apologised to Søren’s dog', '今天很紧张', 'A babbling brook'];
+    const ids = [];
+    for (const text of texts) ids.push((await stack.write(text)).id);
+    stack.clock.now += 9 * DAY_MS;
+    ids.push((await stack.write('The baby slept through')).id, (await stack.write('baby', { keptFromEndo: true })).id);
+    const find = async (terms, from = null, to = null) =>
+      (await lookBack(stack.journal, stack.qualityId, { terms, from, to })).map((id) => ids.indexOf(id));
+    expect(await find(['BABY'])).toEqual([0, 4]);
+    expect(await find(['baby'], '2027-01-10')).toEqual([4, 0]);
+    expect([
+      await find(['apologising']),
+      await find(['soren']),
+      await find(['紧张']),
+      await find(['(.*', "'"]),
+    ]).toEqual([[1], [1], [2], []]);
+  });
+
+  test('a placeholder in the search finds that person, and only one follow-up is made', async () => {
+    const { id } = await stack.write('Lunch with gustavo');
+    for (let index = 0; index < 30; index++) await stack.write('Ordinary day');
+    const search = { terms: ['[PERSON1]'], from: 'last spring', to: null };
+    const reply = await say('How is Gustavo?', { search }, { search, text: 'You saw [PERSON1] [[@0]].' });
+    expect([plainText(reply), reply.message.citedMomentIds]).toEqual(['You saw Gustavo (2027-01-06).', [id]]);
+    expect(stack.gemini.requests).toHaveLength(2);
+  });
+});
+
+describe('the daily cap', () => {
+  const request = { moments: [], messages: [{ role: 'user', text: 'Hello' }] };
+  const call = (fields = {}) => stack.remote.ask(coachRoute, { ...request, ...fields });
+
+  test('60 at once admit exactly 50', async () => {
+    const outcomes = await Promise.allSettled(Array.from({ length: 60 }, () => call()));
+    expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(10).fill('daily_cap'));
+  });
+
+  test('the 50th message gets its look-back, once', async () => {
+    await Promise.all(Array.from({ length: 49 }, () => call()));
+    stack.gemini.scripts.coach = () => ({ answer: { search: { terms: ['x'] }, text: 'Found.' } });
+    const { ticket } = (await call()).reply.lookBack;
+    expect((await call({ lookBackTicket: ticket })).reply).toMatchObject({ text: 'Found.', remaining: 0 });
+    await expect(call({ lookBackTicket: ticket })).rejects.toMatchObject({ code: 'invalid_request' });
+  });
+
+  test("Gemini's failures cost nothing, and never look like our sign-out or our cap", async () => {
+    for (const scripted of [{ status: 401 }, { status: 403 }, { status: 429 }, { status: 503 }, cutOff]) {
+      stack.gemini.scripts.coach = () => scripted;
+      await expect(call()).rejects.toMatchObject({ code: 'ai_failed' });
+    }
+    stack.gemini.scripts.coach = () => blocked;
+    expect((await call()).reply).toMatchObject({ text: expect.stringContaining('no judgement'), risk: true });
+    delete stack.gemini.scripts.coach;
+    expect((await call()).reply.remaining).toBe(49);
+    expect(stack.gemini.requests).toHaveLength(7);
+  });
+});

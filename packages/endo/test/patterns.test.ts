@@ -1,0 +1,56 @@
+import { DAY_MS } from '@growth-journal/contract';
+import { expect, test } from 'vitest';
+import { proposeDimensions, writePatternReport } from '../src';
+import { useStack } from './support/stack';
+
+const stack = useStack();
+
+test('a report keeps only wording that stands in what was sent, in the right half', async () => {
+  for (const text of ['I have to help Priya', 'I have to go', 'I choose to rest', 'Saw Priya']) {
+    await stack.write(text);
+    stack.clock.now += 10 * DAY_MS;
+  }
+  const shift = { from: 'have to', to: 'choose to', note: 'More yours.' };
+  stack.gemini.scripts.patterns = () => ({
+    answer: {
+      repeated: ['have to', 'rest', 'always', '[PERSON1]'],
+      avoided: ['Work'],
+      shifts: [shift, { ...shift, from: 'choose to' }],
+    },
+  });
+  expect(await writePatternReport(stack.endo, stack.qualityId)).toMatchObject({
+    periodStart: '2027-01-06',
+    periodEnd: '2027-02-05',
+    repeated: ['have to', 'Priya'],
+    avoided: ['Work'],
+    shifts: [shift],
+  });
+});
+
+test('a long journal is sampled within the budget, from both ends of each half', async () => {
+  for (let day = 0; day < 300; day++) {
+    await stack.write('word '.repeat(300));
+    stack.clock.now += DAY_MS;
+  }
+  await writePatternReport(stack.endo, stack.qualityId);
+  const { earlier, later } = stack.gemini.requests[0].data;
+  expect(JSON.stringify([earlier, later]).length).toBeLessThan(4 * 30_000);
+  expect([earlier[0], earlier.at(-1), later[0], later.at(-1)].map(({ date }) => date.slice(0, 7))).toEqual([
+    '2027-01',
+    '2027-06',
+    '2027-06',
+    '2027-11',
+  ]);
+});
+
+test('proposed Dimensions are three to six, distinct and within their lengths', async () => {
+  const answerWith =
+    (...names) =>
+    () => ({ answer: { dimensions: names.map((name) => ({ name, description: 'so '.repeat(99) })) } });
+  stack.gemini.scripts.dimensions = answerWith('Aa', 'AA', 'x', 'Bb', 'Cc', 'Dd', 'Ee', 'Ff', 'Gg');
+  const { dimensions } = await proposeDimensions(stack.endo, 'Focus');
+  expect(dimensions.map(({ name }) => name)).toEqual(['AA', 'Bb', 'Cc', 'Dd', 'Ee', 'Ff']);
+  expect(dimensions[0].description.length).toBeLessThanOrEqual(140);
+  stack.gemini.scripts.dimensions = answerWith('Aa', 'Bb');
+  await expect(proposeDimensions(stack.endo, 'Focus')).rejects.toMatchObject({ code: 'ai_failed' });
+});

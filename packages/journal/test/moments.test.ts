@@ -1,0 +1,105 @@
+import { describe, expect, test } from 'vitest';
+import {
+  carryIntoReflect,
+  countMoments,
+  deleteMoment,
+  editMoment,
+  getRecord,
+  keepDraft,
+  listMoments,
+  readDraft,
+} from '../src';
+import { freshJournal } from './support';
+
+describe('search', async () => {
+  const { journal, write } = await freshJournal();
+  const texts = [
+    'Der Zähler läuft',
+    '今天很紧张',
+    'I didn’t ask',
+    'Gave 100% today',
+    'snake_case',
+    'Ran 1000 m',
+    'nul \0 and half \ud83c',
+  ];
+  for (const text of texts) await write(text);
+  await write('Tagged', { tags: ['#Work'] });
+
+  test.each([
+    ['zahler', 'Der Zähler läuft'],
+    ['ZÄHLER', 'Der Zähler läuft'],
+    ['  lauft   der ', 'Der Zähler läuft'],
+    ['紧张', '今天很紧张'],
+    ["didn't", 'I didn’t ask'],
+    ['100%', 'Gave 100% today'],
+    ['_', 'snake_case'],
+    ['half', 'nul \0 and half \ud83c'],
+    ['#WORK', 'Tagged'],
+  ])('%j finds only %j', async (search, found) => {
+    expect((await listMoments(journal, { search }, 10)).map(({ text }) => text)).toEqual([found]);
+  });
+});
+
+test('pages neither skip nor repeat moments written at one instant', async () => {
+  const { journal, clock, write } = await freshJournal();
+  for (let count = 0; count < 7; count++) await write(`Moment ${count}`).then(() => (clock.now -= 1));
+  const seen = [];
+  for (let page; (page = await listMoments(journal, {}, 3, seen.at(-1))).length > 0;) seen.push(...page);
+  expect(new Set(seen.map(({ text }) => text)).size).toBe(7);
+  expect(seen).toHaveLength(7);
+});
+
+test('a moment at 00:15 in Berlin counts for that day', async () => {
+  const { journal, clock, write } = await freshJournal();
+  Object.assign(clock, { now: Date.parse('2027-01-07T00:15:00+01:00'), utcOffset: 60 });
+  await write('Just after midnight');
+  expect(journal.today()).toBe('2027-01-07');
+  expect(await countMoments(journal, { from: '2027-01-07', to: '2027-01-07' })).toBe(1);
+});
+
+test.each([
+  [{ text: '  ' }, 'text', 'required'],
+  [{ text: 'a'.repeat(281), kind: 'quick' }, 'text', 'at most 280'],
+  [{ text: 'a'.repeat(4001) }, 'text', 'at most 4000'],
+  [{ resistance: 11 }, 'resistance', '1 to 10'],
+  [{ resistance: 2.5 }, 'resistance', 'whole number'],
+  [{ tags: ['a'.repeat(41)] }, 'tags', 'at most 40'],
+  [{ dimensionId: 'gone' }, 'dimensionId', 'Choose'],
+])('bad input %# is refused by name, and the draft stays', async (fields, field, message) => {
+  const { journal, write } = await freshJournal();
+  await keepDraft(journal, 'reflect', { text: 'Mine' });
+  await expect(write('Fine', fields)).rejects.toMatchObject({ field, message: expect.stringContaining(message) });
+  expect([await countMoments(journal, {}), await readDraft(journal, 'reflect')]).toEqual([0, { text: 'Mine' }]);
+});
+
+test('saving one form twice makes one moment', async () => {
+  const { journal, write } = await freshJournal();
+  await Promise.all([write('Once', { id: 'form' }), write('Once', { id: 'form' })]);
+  expect(await countMoments(journal, {})).toBe(1);
+});
+
+test('overlapping writes and reads take turns, and one that fails spoils no other', async () => {
+  const { journal, write } = await freshJournal();
+  const work = Array.from({ length: 30 }, (_, index) => [write(index % 3 ? 'Good' : ''), countMoments(journal, {})]);
+  const outcomes = await Promise.allSettled(work.flat());
+  expect(outcomes.filter(({ status }) => status === 'rejected')).toHaveLength(10);
+  expect(await countMoments(journal, {})).toBe(20);
+});
+
+test('an edit outranks its original even when the clock has gone back', async () => {
+  const { journal, clock, voice, write } = await freshJournal();
+  const { id, updatedAt } = await write('Short', { kind: 'quick' });
+  clock.now -= 3_600_000;
+  await editMoment(journal, id, { text: 'long '.repeat(100), dimensionId: voice });
+  const edited = await getRecord(journal, 'moment', id);
+  expect([edited.updatedAt > updatedAt, edited.kind]).toEqual([true, 'reflect']);
+  await deleteMoment(journal, id);
+  expect([await getRecord(journal, 'moment', id), await listMoments(journal, {}, 5)]).toEqual([null, []]);
+});
+
+test('carrying a capture into Reflect keeps the draft that was waiting, and its privacy', async () => {
+  const { journal, voice } = await freshJournal();
+  await keepDraft(journal, 'reflect', { text: 'Earlier', keptFromEndo: true });
+  await carryIntoReflect(journal, { text: 'Later', dimensionId: voice, keptFromEndo: false });
+  expect(await readDraft(journal, 'reflect')).toMatchObject({ text: 'Earlier\n\nLater', keptFromEndo: true });
+});
