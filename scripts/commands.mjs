@@ -1,5 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { delimiter } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -23,4 +24,8 @@ export const ASIDE = { stdio: ['ignore', 2, 2] };
 
 export function isInstalled(command) {
   return spawnSync(command, ['--version'], { stdio: 'ignore', shell }).status === 0;
+}
+
+export function putFirstOnPath(folder) {
+  process.env.PATH = `${folder}${delimiter}${process.env.PATH}`;
 }

@@ -1,6 +1,6 @@
 // Every npm script comes through here, so that each sets a fresh clone up by itself. It runs on Node 20.
 import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { ASIDE, ROOT, run } from './commands.mjs';
 import { provideChromium, setUp } from './setUp.mjs';
 
@@ -24,7 +24,7 @@ const TASKS = {
     await turbo('build');
     if (existsSync(join(ROOT, '.env'))) process.loadEnvFile(join(ROOT, '.env'));
     process.env.DATA_DIR ||= join(ROOT, '.data');
-    process.env.WEB_DIR ||= resolve(ROOT, 'apps/mobile/dist');
+    process.env.WEB_DIR ||= join(ROOT, 'apps/mobile/dist');
     await runSource('apps/server/src/main.ts');
   },
   phone: () => run('pnpm', ['--dir', 'apps/mobile', 'run', 'dev', ...args]),
@@ -39,8 +39,9 @@ const TASKS = {
     await prepareBrowser();
     await run('pnpm', ['--dir', 'e2e', 'exec', 'playwright', 'test', ...args]);
   },
-  bundles: async () => {
+  async bundles() {
     await turbo('build:phone');
+    await run('node', ['scripts/checkNativeProjects.mjs']);
   },
   eval: () => runSource('eval/src/main.ts'),
   async bench() {

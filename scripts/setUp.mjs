@@ -1,32 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { delimiter, dirname, join } from 'node:path';
-import { ASIDE, isInstalled, ROOT, run } from './commands.mjs';
-
-const OWN_NODE = join(ROOT, '.tools', 'node');
-
-function putFirstOnPath(folder) {
-  process.env.PATH = `${folder}${delimiter}${process.env.PATH}`;
-}
-
-/** Expo, the Gemini SDK and Vitest need Node 22.13 or later. */
-async function provideNode() {
-  const [major, minor] = process.versions.node.split('.').map(Number);
-  if (major > 22 || (major === 22 && minor >= 13)) return putFirstOnPath(dirname(process.execPath));
-  if (!existsSync(join(OWN_NODE, 'bin', 'node'))) {
-    if (!isInstalled('micromamba')) {
-      console.error(
-        `Install Node 24 from nodejs.org: this is Node ${process.versions.node}, and 22.13 or later is needed.`,
-      );
-      process.exit(1);
-    }
-    await run(
-      'micromamba',
-      ['create', '--yes', '--quiet', '--prefix', OWN_NODE, '--channel', 'conda-forge', 'nodejs=24'],
-      ASIDE,
-    );
-  }
-  putFirstOnPath(join(OWN_NODE, 'bin'));
-}
+import { delimiter, join } from 'node:path';
+import { ASIDE, isInstalled, putFirstOnPath, ROOT, run } from './commands.mjs';
+import { provideNode } from './provideNode.mjs';
 
 export async function setUp() {
   Object.assign(process.env, {
@@ -35,7 +10,7 @@ export async function setUp() {
     TURBO_TELEMETRY_DISABLED: '1',
     TURBO_NO_UPDATE_NOTIFIER: '1',
   });
-  await provideNode();
+  await provideNode(join(ROOT, '.tools', 'node'));
   const { packageManager } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   // CI lets pnpm replace a node_modules that npm made, without asking.
   const env = { ...process.env, CI: 'true' };

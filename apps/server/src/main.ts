@@ -14,7 +14,10 @@ function printHelp(): void {
 }
 
 try {
-  if (process.argv.includes('--help') || process.argv.includes('-h')) printHelp();
+  const args = process.argv.slice(2);
+  if (args.includes('--help') || args.includes('-h')) printHelp();
+  else if (args.length > 0)
+    throw new StartError(`Unknown argument ${args[0]}. Settings are environment variables; --help lists them.`);
   else await serve();
 } catch (error) {
   if (!(error instanceof StartError)) throw error;

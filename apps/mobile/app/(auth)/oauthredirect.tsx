@@ -2,7 +2,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect } from 'react';
 import { goBack } from '@/lib/navigation';
 
-/** Google returns here. A browser's popup hands its address to the window that opened it; a phone just steps back. */
+/** Google returns here in a browser, whose popup hands its address to the window that opened it. */
 export default function OAuthRedirect(): null {
   useEffect(() => {
     if (maybeCompleteAuthSession().type !== 'success') goBack();

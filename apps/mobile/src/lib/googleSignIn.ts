@@ -31,6 +31,7 @@ export async function askGoogle({ clientIds, ...endpoints }: Google): Promise<Si
   try {
     const result = await request.promptAsync(endpoints);
     if (result.type !== 'success' && result.type !== 'error') return null;
+    if (result.error?.code === 'access_denied') return null;
     const { code, id_token: givenToken } = result.type === 'success' ? result.params : {};
     const extraParams = { code_verifier: request.codeVerifier ?? '' };
     const idToken = code

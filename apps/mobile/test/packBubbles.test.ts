@@ -1,0 +1,44 @@
+import * as fc from 'fast-check';
+import { packBubbles } from '@/components/map/packBubbles';
+import { TOUCH_TARGET } from '@/theme/spacing';
+
+const ROUNDING = 1e-6;
+const count = fc.oneof(fc.nat(5), fc.nat(60), fc.nat(20_000));
+
+function forAnyMap(check) {
+  const property = fc.property(
+    fc.array(count, { minLength: 1, maxLength: 8 }),
+    fc.integer({ min: 254, max: 414 }),
+    (counts, width) => check({ ...packBubbles(counts, width), counts, width }),
+  );
+  fc.assert(property, { seed: 1, numRuns: 300 });
+}
+
+test('bubbles never overlap', () => {
+  forAnyMap(({ bubbles }) =>
+    bubbles.every((a, index) => bubbles.slice(0, index).every((b) => Math.hypot(a.x - b.x, a.y - b.y) >= a.r + b.r)),
+  );
+});
+
+test('bubbles stay inside the card', () => {
+  forAnyMap(({ bubbles, width, height }) =>
+    bubbles.every(({ x, y, r }) => x >= r && x + r <= width && y >= r && y + r <= height),
+  );
+});
+
+test('every bubble is large enough for a thumb', () => {
+  forAnyMap(({ bubbles }) => bubbles.every(({ r }) => 2 * r >= TOUCH_TARGET));
+});
+
+test('area follows the count, above a floor', () => {
+  forAnyMap(({ bubbles, counts }) => {
+    const radii = bubbles.map(({ r }) => r);
+    const areaPerMoment = Math.max(...radii) ** 2 / Math.max(1, ...counts);
+    const floor = Math.min(...radii);
+    return radii.every(
+      (r, index) => Math.abs(r - Math.max(floor, Math.sqrt(areaPerMoment * counts[index]))) < ROUNDING,
+    );
+  });
+  const [four, one] = packBubbles([40, 10], 358).bubbles;
+  expect(four.r / one.r).toBeCloseTo(2);
+});

@@ -1,0 +1,93 @@
+import { keychain, nodeFetch } from './nativeModules';
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
+import { saveServerAddress } from '@/lib/preferences';
+import { queryClient } from '@/lib/queryClient';
+import { resetEndoStores, showToast, useSession } from '@/stores';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Onboarding skips the tabs on purpose, and the sheet's scroll view has no native handle here.
+const EXPECTED_WARNING = /skipped the anchor|scrollable node handle/;
+const { warn } = console;
+console.warn = (...words) => void (EXPECTED_WARNING.test(words[0]) || warn(...words));
+
+// Loaded here, so that compiling them counts against no test's time limit.
+const routes = getMockContext('./app');
+routes.keys().forEach(routes);
+
+export const network = { serverAnswers: true };
+
+beforeEach(async () => {
+  const person = JSON.stringify({ idToken: `stand-in:${randomUUID()}` });
+  network.serverAnswers = true;
+  // Each test signs in to an account of its own.
+  globalThis.fetch = async (url, init) => {
+    if (!network.serverAnswers) throw new TypeError('Network request failed');
+    return nodeFetch(url, url === `${process.env.STAND_IN_SERVER}/auth/google` ? { ...init, body: person } : init);
+  };
+  keychain.clear();
+  await AsyncStorage.clear();
+  await saveServerAddress(process.env.STAND_IN_SERVER);
+});
+
+afterEach(() => quit());
+
+/** `renderRouter` would switch to fake timers, under which the real server cannot be waited for. */
+export async function launch(location = '/') {
+  await render(<ExpoRoot context={routes} location={location} />);
+}
+
+/** Forgets all that is in memory. The database, the keychain and the preferences stay. */
+export async function quit() {
+  await cleanup();
+  await useSession.getState().account?.close();
+  useSession.setState(useSession.getInitialState());
+  resetEndoStores();
+  showToast(null);
+  queryClient.clear();
+}
+
+export const heading = (name) => screen.findByRole('heading', { name });
+
+/** By the first words of its name, which here also holds any icon's glyph. */
+export async function tap(words, role = 'button') {
+  const name = new RegExp(`^\\W*${words}\\b`);
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Android gives the press to the modal in front, if there is one. */
+export async function pressBackButton() {
+  const modal = screen.container.queryAll(({ type }) => type === 'Modal').at(-1);
+  if (modal) await fireEvent(modal, 'requestClose');
+  else await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function signIn() {
+  await launch();
+  await tap('Continue with Google');
+  await heading('Welcome');
+}
+
+export async function startJournal() {
+  await signIn();
+  await tap('Confidence');
+  await screen.findByText('Demo output');
+  await tap('Save');
+  await heading('Home');
+}
+
+export async function capture(text) {
+  await tap('Quick Capture');
+  await type('What just happened?', text);
+  await tap('Save');
+  await screen.findByText('Moment saved');
+}
