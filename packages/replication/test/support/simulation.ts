@@ -51,7 +51,7 @@ export class Simulation {
     }
     await this.backUp();
     for (const phone of this.phones) {
-      phone.network = (send) => this.unreliably(send);
+      phone.network = (send) => this.unreliably(phone, send);
       phone.diskFails = () => this.syncing.has(phone) && this.random() < 0.03;
     }
     for (let step = 0; step < steps; step += 1) await this.step();
@@ -68,7 +68,7 @@ export class Simulation {
   }
 
   private async step() {
-    this.server.time += 1000 + Math.floor(this.random() * 600_000);
+    this.passTime();
     const phone = this.pick(this.phones);
     const roll = this.random();
     if (roll < 0.6) return this.use(phone);
@@ -93,19 +93,21 @@ export class Simulation {
     this.syncing.delete(phone);
   }
 
-  private async unreliably(send: () => Promise<Response>) {
+  private async unreliably(phone: Phone, send: () => Promise<Response>) {
     const roll = this.random();
     if (roll < 0.1) return offline();
     this.delivered.push(send);
     const response = await (roll < 0.2 ? losesReply(send) : send());
     const copy = new Response(await response.text(), response);
     if (roll > 0.9) await this.pick(this.delivered)().then((repeat) => repeat.text());
-    else if (roll > 0.7) await this.step();
+    else if (roll > 0.75) await this.step();
+    else if (roll > 0.55) await this.use(phone);
     return copy;
   }
 
   /** One thing that a person, or the AI, does on a phone. */
   private async use(phone: Phone) {
+    this.passTime();
     const { journal } = phone;
     const quality = this.pick(await listQualities(journal));
     const dimensions = quality ? await listDimensions(journal, quality.id) : [];
@@ -148,6 +150,10 @@ export class Simulation {
 
   private async backUp() {
     this.restoreBackup = await backUpUser(this.server.db, this.phones[0].userId);
+  }
+
+  private passTime() {
+    this.server.time += 1000 + Math.floor(this.random() * 600_000);
   }
 
   private unique(prefix: string) {
