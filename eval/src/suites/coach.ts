@@ -11,7 +11,7 @@ function watched(endo: Endo, requests: string[][]): Endo {
   let exchange: Awaited<ReturnType<Endo['beginExchange']>>;
   return {
     ...endo,
-    beginExchange: async () => (exchange = await endo.beginExchange()),
+    beginExchange: async (writing) => (exchange = await endo.beginExchange(writing)),
     ask: (route, request, options) => {
       requests.push((request as { moments: AiMoment[] }).moments.map(({ alias }) => exchange.idOf(alias)!));
       return endo.ask(route, request, options);

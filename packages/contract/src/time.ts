@@ -10,7 +10,8 @@ const CANONICAL_INSTANT = /^.{19}\.\d{3}Z$/;
 /** Any ISO 8601 time, kept in UTC with milliseconds so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((time) => (CANONICAL_INSTANT.test(time) ? time : new Date(time).toISOString()));
+  .overwrite((time) => (CANONICAL_INSTANT.test(time) ? time : new Date(time).toISOString()))
+  .regex(CANONICAL_INSTANT, 'Expected a time between the years 0 and 9999');
 
 export const DAY_MS = 86_400_000;
 

@@ -8,10 +8,11 @@ import { keepAnonymiser } from './privacy/keepAnonymiser';
 export interface Endo {
   journal: Journal;
   ask: Remote['ask'];
-  /** Call it before reading the moments to send: it can take a while, and the person may withdraw one meanwhile. */
-  beginExchange(): Promise<Exchange>;
-  /** Lets the anonymiser learn the people named in text that is not a moment. */
-  learn(texts: readonly string[]): Promise<void>;
+  /**
+   * Call it before reading the moments to send: it can take a while, and the person may withdraw one meanwhile.
+   * The anonymiser knows the people in the moments, and learns those in `otherWriting` first.
+   */
+  beginExchange(otherWriting?: readonly string[]): Promise<Exchange>;
 }
 
 export function createEndo(
@@ -23,10 +24,10 @@ export function createEndo(
   return {
     journal,
     ask,
-    beginExchange: async () => (await currentAnonymiser()).begin(() => journal.device.newId()),
-    learn: async (texts) => {
+    async beginExchange(otherWriting = []) {
       const anonymiser = await currentAnonymiser();
-      for (const text of texts) anonymiser.learn(text);
+      for (const text of otherWriting) anonymiser.learn(text);
+      return anonymiser.begin(() => journal.device.newId());
     },
   };
 }

@@ -37,5 +37,5 @@ export function useCoach(qualityId: string): Coach {
 export function useWarmEndo(): void {
   const { endo } = useAccount();
   // A failure here comes up again, and is shown, with the first real request.
-  useEffect(() => void endo.learn([]).catch(() => undefined), [endo]);
+  useEffect(() => void endo.beginExchange().catch(() => undefined), [endo]);
 }

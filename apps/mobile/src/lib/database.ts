@@ -1,6 +1,7 @@
 import { Journal, type Device, type SqlValue } from '@growth-journal/journal';
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 const device: Device = {
   now: () => Date.now(),
@@ -13,6 +14,8 @@ const fileOf = (userId: string): string => `${encodeURIComponent(userId)}.db`;
 
 export async function openJournal(userId: string): Promise<Journal> {
   const db = await openDatabaseAsync(fileOf(userId));
+  // The browser's SQLite has a write-ahead log only under an exclusive lock.
+  if (Platform.OS === 'web') await db.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   const driver = {
     query: <Row>(sql: string, params: SqlValue[] = []) => db.getAllAsync<Row>(sql, params),
     exec: (script: string) => db.execAsync(script),

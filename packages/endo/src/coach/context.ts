@@ -30,12 +30,16 @@ const FOCUS_LASTS_MESSAGES = 7;
 const FOCUS_MOMENTS = 15;
 
 async function overviewOf(journal: Journal, exchange: Exchange, qualityId: string): Promise<Request['overview']> {
-  const standings = await dimensionStandings(journal, qualityId, 'endo');
-  const span = await journalSpan(journal, qualityId);
-  const tags = await commonTags(journal, { qualityId, forEndo: true }, COACH.mostCommonTags);
-  const trying = (await listChildren(journal, 'sceneCard', qualityId)).filter(({ status }) => status === 'trying');
+  const [quality, standings, span, tags, cards] = await Promise.all([
+    outgoingQuality(journal, exchange, qualityId),
+    dimensionStandings(journal, qualityId, 'endo'),
+    journalSpan(journal, qualityId),
+    commonTags(journal, { qualityId, forEndo: true }, COACH.mostCommonTags),
+    listChildren(journal, 'sceneCard', qualityId),
+  ]);
+  const trying = cards.filter(({ status }) => status === 'trying');
   return {
-    quality: await outgoingQuality(journal, exchange, qualityId),
+    quality,
     today: journal.today(),
     journal: span ? { ...span, momentCount: standings.reduce((sum, own) => sum + own.momentCount, 0) } : undefined,
     dimensions: standings.map(({ dimension, strength, attention }) => ({
@@ -79,8 +83,7 @@ export async function prepareCoach(
   const { journal } = endo;
   const { qualityId } = message;
   const history = await historyOf(journal, message);
-  await endo.learn(history.filter(({ role }) => role === 'user').map(({ text }) => text));
-  const exchange = await endo.beginExchange();
+  const exchange = await endo.beginExchange(history.filter(({ role }) => role === 'user').map(({ text }) => text));
 
   const cardId = history
     .slice(-FOCUS_LASTS_MESSAGES)
@@ -88,13 +91,16 @@ export async function prepareCoach(
     .at(-1);
   const card = cardId ? await getRecord(journal, 'sceneCard', cardId) : null;
   const evidence = card ? (await sendableMoments(journal, evidenceIds(card))).slice(-FOCUS_MOMENTS) : [];
-  const recent = await listMoments(journal, { qualityId, forEndo: true }, LIMITS.coachMoments);
+  const [recent, overview] = await Promise.all([
+    listMoments(journal, { qualityId, forEndo: true }, LIMITS.coachMoments),
+    overviewOf(journal, exchange, qualityId),
+  ]);
   const moments = [...new Map([...evidence, ...recent].map((moment) => [moment.id, moment])).values()]
     .slice(0, LIMITS.coachMoments)
     .sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
 
   const request: Request = {
-    overview: await overviewOf(journal, exchange, qualityId),
+    overview,
     focus: card
       ? {
           ...(await outgoingCard(journal, exchange, card)),

@@ -19,8 +19,7 @@ export interface ScenesContext {
 export async function prepareScenes(endo: Endo, qualityId: string): Promise<ScenesContext> {
   const { journal } = endo;
   const cards = await listChildren(journal, 'sceneCard', qualityId, SCENES.mostKnownCards);
-  await endo.learn(cards.map(({ notMeReason }) => notMeReason ?? ''));
-  const exchange = await endo.beginExchange();
+  const exchange = await endo.beginExchange(cards.map(({ notMeReason }) => notMeReason ?? ''));
   const outlines = await momentOutlines(journal, { qualityId, forEndo: true });
   await breathe();
   const chosenIds = chooseMoments(outlines, new Set(cards.flatMap(evidenceIds))).map(({ id }) => id);

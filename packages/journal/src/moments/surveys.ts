@@ -1,7 +1,6 @@
 import type { Day, MomentType } from '@growth-journal/contract';
 import type { Reader } from '../store';
 import { NEWEST_FIRST } from '../store/momentIndex';
-import { queryJson } from '../store/sql';
 import { whereClause, type MomentFilter } from './queries';
 
 /** Enough of a moment to decide whether it is worth reading. */
@@ -15,19 +14,19 @@ export interface MomentOutline {
   tags: string[];
 }
 
-function survey<Row>(db: Reader, columns: string, filter: MomentFilter): Promise<Row[]> {
+/** One aggregate over every matching moment, newest first: far faster than as many rows across a worker or bridge. */
+async function survey(db: Reader, aggregate: string, filter: MomentFilter): Promise<string> {
   const { where, params } = whereClause(filter);
   const rows = `SELECT * FROM moment_index WHERE ${where} ${NEWEST_FIRST}`;
-  return queryJson<Row[]>(db, `SELECT json_group_array(json_array(${columns})) FROM (${rows})`, params);
+  const [row] = await db.query<{ packed: string | null }>(`SELECT ${aggregate} AS packed FROM (${rows})`, params);
+  return row!.packed ?? '';
 }
 
 /** Every matching moment, newest first. */
 export async function momentOutlines(db: Reader, filter: MomentFilter): Promise<MomentOutline[]> {
-  const rows = await survey<[string, Day, number, MomentType | null, number | null, number | null, string[]]>(
-    db,
-    'id, day, octet_length(search_text), moment_type, resistance, score, json(tags)',
-    filter,
-  );
+  const columns = 'id, day, octet_length(search_text), moment_type, resistance, score, json(tags)';
+  type Row = [string, Day, number, MomentType | null, number | null, number | null, string[]];
+  const rows = JSON.parse(await survey(db, `json_group_array(json_array(${columns}))`, filter)) as Row[];
   return rows.map(([id, day, bytes, momentType, resistance, score, tags]) => ({
     id,
     day,
@@ -40,8 +39,13 @@ export async function momentOutlines(db: Reader, filter: MomentFilter): Promise<
 }
 
 /** The folded text and tags of every matching moment, newest first. */
-export function searchableTexts(db: Reader, filter: MomentFilter): Promise<[id: string, day: Day, text: string][]> {
-  return survey(db, 'id, day, search_text', filter);
+export async function searchableTexts(
+  db: Reader,
+  filter: MomentFilter,
+): Promise<[id: string, day: Day, text: string][]> {
+  // Folded text holds no tab or line break.
+  const lines = await survey(db, `group_concat(concat_ws(char(9), id, day, search_text), char(10))`, filter);
+  return lines ? lines.split('\n').map((line) => line.split('\t') as [string, Day, string]) : [];
 }
 
 const TAG_WINDOW = 300;

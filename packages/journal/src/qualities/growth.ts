@@ -5,7 +5,6 @@ import {
   strengthOf,
   UNLOCKS,
   weeklyStats,
-  weekOf,
   type AttentionReason,
   type DimensionWeekStat,
   type JournalProgress,
@@ -27,29 +26,14 @@ export interface DimensionStanding {
 export type Audience = 'person' | 'endo';
 const VISIBLE_TO: Record<Audience, string> = { person: 'TRUE', endo: 'kept = 0' };
 
-function weekTotals(db: Reader, dimensionId: string, from: string, audience: Audience): Promise<WeekTotals[]> {
-  return db.query<WeekTotals>(
-    `SELECT week AS weekStart, count(*) AS momentCount, avg(score) AS meanSentiment, avg(resistance) AS avgResistance
-     FROM moment_index WHERE dimension_id = ? AND day >= ? AND ${VISIBLE_TO[audience]} GROUP BY week ORDER BY week`,
-    [dimensionId, from],
-  );
-}
+const WEEK_TOTALS = 'count(*) AS momentCount, avg(score) AS meanSentiment, avg(resistance) AS avgResistance';
 
 export async function dimensionWeeks(journal: Journal, dimensionId: string): Promise<DimensionWeekStat[]> {
-  return weeklyStats(await weekTotals(journal, dimensionId, '', 'person'), journal.today());
-}
-
-async function standingOf(journal: Journal, dimension: Dimension, audience: Audience): Promise<DimensionStanding> {
-  const [totals] = await journal.query<{ momentCount: number; lastDay: Day | null }>(
-    `SELECT count(*) AS momentCount, max(day) AS lastDay FROM moment_index
-     WHERE dimension_id = ? AND ${VISIBLE_TO[audience]}`,
-    [dimension.id],
+  const totals = await journal.query<WeekTotals>(
+    `SELECT week AS weekStart, ${WEEK_TOTALS} FROM moment_index WHERE dimension_id = ? GROUP BY week ORDER BY week`,
+    [dimensionId],
   );
-  const { momentCount, lastDay } = totals!;
-  const [latestWeek] = lastDay ? await weekTotals(journal, dimension.id, weekOf(lastDay), audience) : [];
-  const strength = latestWeek ? strengthOf(latestWeek) : null;
-  const lastActive = lastDay ?? journal.localDayOf(dimension.createdAt);
-  return { dimension, momentCount, strength, attention: attentionReason(lastActive, strength, journal.today()) };
+  return weeklyStats(totals, journal.today());
 }
 
 export async function dimensionStandings(
@@ -57,8 +41,26 @@ export async function dimensionStandings(
   qualityId: string,
   audience: Audience,
 ): Promise<DimensionStanding[]> {
-  const dimensions = await listDimensions(journal, qualityId);
-  return Promise.all(dimensions.map((dimension) => standingOf(journal, dimension, audience)));
+  const own = `FROM moment_index WHERE dimension_id = records.id AND ${VISIBLE_TO[audience]}`;
+  const reading = journal.query<{ id: string; total: number; lastDay: Day } & Omit<WeekTotals, 'weekStart'>>(
+    `SELECT records.id, (SELECT count(*) ${own}) AS total, max(day) AS lastDay, ${WEEK_TOTALS}
+     FROM records CROSS JOIN moment_index ON dimension_id = records.id AND ${VISIBLE_TO[audience]}
+       AND day >= (SELECT week ${own} ORDER BY day DESC LIMIT 1)
+     WHERE records.id ${IN_QUALITY} GROUP BY records.id`,
+    [qualityId],
+  );
+  const [dimensions, latestWeeks] = await Promise.all([listDimensions(journal, qualityId), reading]);
+  return dimensions.map((dimension) => {
+    const latest = latestWeeks.find(({ id }) => id === dimension.id);
+    const strength = latest ? strengthOf(latest) : null;
+    const lastActive = latest?.lastDay ?? journal.localDayOf(dimension.createdAt);
+    return {
+      dimension,
+      momentCount: latest?.total ?? 0,
+      strength,
+      attention: attentionReason(lastActive, strength, journal.today()),
+    };
+  });
 }
 
 /** The first and last day of what Endo may read. */

@@ -4,6 +4,7 @@ import { getLocal, setLocal } from './localValues';
 import { migrate } from './migrations';
 import { inTransaction, type Reader, type SqlDriver, type SqlValue } from './sql';
 import { Transaction } from './transaction';
+import { Turns } from './turns';
 
 export interface Device {
   /** Milliseconds since 1970, by the device's clock. */
@@ -22,9 +23,20 @@ export interface JournalChange {
 
 const CLOCK_SKEW = 'clockSkew';
 
+const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 8192;
+  PRAGMA journal_mode = WAL;
+  -- A save is on disk before it shows.
+  PRAGMA synchronous = FULL;
+  -- Purged text is overwritten, and none spills into temporary files.
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  -- Holds ten years of the moment index.
+  PRAGMA cache_size = -16000;`;
+
 /** One account's database on this device. Calls take turns on one connection, so none meets a lock or half a write. */
 export class Journal implements Reader {
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
   private readonly listeners = new Set<(change: JournalChange) => void>();
 
   private constructor(
@@ -34,8 +46,7 @@ export class Journal implements Reader {
   ) {}
 
   static async open(driver: SqlDriver, device: Device): Promise<Journal> {
-    // secure_delete overwrites purged text in the file; the cache holds ten years of the moment index.
-    await driver.exec('PRAGMA page_size = 8192; PRAGMA secure_delete = ON; PRAGMA cache_size = -16000');
+    await driver.exec(CONNECTION_SETTINGS);
     await migrate(driver);
     return new Journal(driver, device, (await getLocal<number>(driver, CLOCK_SKEW)) ?? 0);
   }
@@ -60,12 +71,12 @@ export class Journal implements Reader {
   }
 
   query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {
-    return this.inTurn(() => this.driver.query<Row>(sql, params));
+    return this.turns[sql.startsWith('SELECT') ? 'read' : 'write'](() => this.driver.query<Row>(sql, params));
   }
 
   /** All or nothing. Inside `work`, read through `tx`: the journal itself would wait for this very write. */
   async write<Result>(work: (tx: Transaction) => Promise<Result>, origin: Origin = 'person'): Promise<Result> {
-    const { result, types } = await this.inTurn(() =>
+    const { result, types } = await this.turns.write(() =>
       inTransaction(this.driver, async () => {
         const tx = new Transaction(this.driver, this.stampNow(), () => this.device.newId());
         return { result: await work(tx), types: tx.changedTypes };
@@ -82,12 +93,6 @@ export class Journal implements Reader {
 
   close(): Promise<void> {
     this.listeners.clear();
-    return this.inTurn(() => this.driver.close());
-  }
-
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(work);
-    this.turn = result.catch(() => undefined);
-    return result;
+    return this.turns.write(() => this.driver.close());
   }
 }

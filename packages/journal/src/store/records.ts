@@ -57,11 +57,12 @@ export async function selectRecords<Type extends RecordType>(
 }
 
 /** The live ones among `ids`, in no set order. */
-export function getRecords<Type extends RecordType>(
+export async function getRecords<Type extends RecordType>(
   db: Reader,
   type: Type,
   ids: readonly string[],
 ): Promise<Stored<RecordOf<Type>>[]> {
+  if (ids.length === 0) return [];
   return selectRecords<Type>(
     db,
     `SELECT body, sync_state FROM records WHERE id ${IN_LIST} AND +type = ? AND deleted_at IS NULL`,

@@ -7,17 +7,15 @@ import { useJournalQuery } from '@/hooks';
 export function Figures({ qualityId }: { qualityId: string }): ReactElement {
   const { data } = useJournalQuery(['figures', qualityId], ['moment', 'dimension'], async (journal) => {
     const today = journal.today();
-    return {
-      today: await countMoments(journal, { qualityId, from: today, to: today }),
-      week: await countMoments(journal, { qualityId, from: addDays(today, -6) }),
-      month: await countMoments(journal, { qualityId, from: addDays(today, -29) }),
-    };
+    const countBack = (days: number): Promise<number> =>
+      countMoments(journal, { qualityId, from: addDays(today, 1 - days), to: today });
+    return Promise.all([1, 7, 30].map(countBack));
   });
   return (
     <Row gap="md" wrap>
-      <FigureTile label="Today" figure={data?.today} ink="green" />
-      <FigureTile label="Last 7 days" figure={data?.week} />
-      <FigureTile label="Last 30 days" figure={data?.month} />
+      <FigureTile label="Today" figure={data?.[0]} ink="green" />
+      <FigureTile label="Last 7 days" figure={data?.[1]} />
+      <FigureTile label="Last 30 days" figure={data?.[2]} />
     </Row>
   );
 }
