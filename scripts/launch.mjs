@@ -54,6 +54,12 @@ const TASKS = {
   },
 };
 
+// npm passes SIGTERM only to the shell that runs this script, and Debian's dies of it without passing it on.
+const shell = process.ppid;
+if (process.env.npm_lifecycle_event) {
+  setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 100).unref();
+}
+
 // npm runs `prepare` to build the installable package. pnpm runs it after every install, our own included.
 if (task !== 'prepare' || !process.env.npm_config_user_agent?.startsWith('pnpm')) {
   await setUp();

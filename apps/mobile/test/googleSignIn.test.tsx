@@ -75,7 +75,8 @@ test("Cancel on Google's page is not an error", async () => {
   expect(screen.queryByText('Retry', { includeHiddenElements: true })).toBeNull();
 });
 
-test('an answer that arrives after the app was killed leads back to Sign-in', async () => {
+test('an answer that arrives after the app was killed leaves Sign-in working', async () => {
   await launch(`${expo.android.package}:/oauthredirect?code=late`);
-  await heading('Growth Journal');
+  await tap('Continue with Google');
+  await heading('Welcome');
 });
