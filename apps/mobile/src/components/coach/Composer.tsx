@@ -37,7 +37,7 @@ export function Composer({ qualityId, coach }: { qualityId: string; coach: Coach
           <Field
             label="Message to Endo"
             hideLabel
-            placeholder="Message Endo"
+            placeholder="Message"
             value={text}
             onChangeText={(typed) => {
               update({ text: typed });
@@ -60,7 +60,7 @@ export function Composer({ qualityId, coach }: { qualityId: string; coach: Coach
         />
       </Row>
       <FormProblem error={error} />
-      <Text variant="caption" ink="secondary" centred>
+      <Text variant="caption" ink="secondary" pinned centred>
         Endo is an AI, not a therapist.
       </Text>
     </Footer>

@@ -2,17 +2,19 @@ import type { Quality } from '@growth-journal/contract';
 import { UNLOCKS } from '@growth-journal/growth';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, IconTile, ProgressBar, Row, Text } from '@/components/ui';
 import { useMissingToUnlock } from '@/hooks';
 import { counted } from '@/lib/wording';
+import { textSize } from '@/theme';
 
 export function Hero({ quality }: { quality: Quality }): ReactElement {
   const missing = useMissingToUnlock(quality.id).data?.coach;
   return (
     <Card variant="large">
-      <Row gap="md">
+      <Row gap="md" wrap>
         <IconTile name="leaf" size={52} round />
-        <Column gap="xs" grow>
+        <Column gap="xs" style={styles.words}>
           <Text variant="card" headingLevel={2}>
             Where did {quality.name} show up today?
           </Text>
@@ -41,3 +43,5 @@ export function Hero({ quality }: { quality: Quality }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(150) } });

@@ -47,9 +47,9 @@ export function Bubbles({ standings }: { standings: DimensionStanding[] }): Reac
             {/* A bubble cannot grow with the text; the list below repeats it at any size. */}
             <Text
               allowFontScaling={false}
-              numberOfLines={r < ROOMY_RADIUS ? 1 : 2}
+              numberOfLines={2}
               centred
-              style={[styles.name, { maxWidth: 1.6 * r }]}
+              style={[r < ROOMY_RADIUS ? styles.smallName : styles.name, { maxWidth: 1.75 * r }]}
             >
               {dimension.name}
             </Text>
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
   bubble: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   figure: { fontSize: 28, lineHeight: 32, fontWeight: '700' },
   smallFigure: { fontSize: 18, lineHeight: 22, fontWeight: '700' },
+  smallName: { fontSize: 11, lineHeight: 12, fontWeight: '600' },
   name: { fontSize: 12, lineHeight: 15, fontWeight: '600' },
 });

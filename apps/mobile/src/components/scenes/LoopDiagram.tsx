@@ -10,8 +10,8 @@ import { StepNode } from './StepNode';
 import { STEPS } from './steps';
 
 const NODE = 28;
-const TRACK = { inset: 40, width: 2, padding: space.lg };
-const STEP_INDENT = 24;
+const TRACK = { inset: 36, width: 2, padding: space.lg };
+const STEP_INDENT = 21;
 const NODE_Y = 18;
 
 /** An arrowhead on the track. It points right until it is turned. */
@@ -71,7 +71,7 @@ const useStyles = themedStyles((colors) => ({
     marginLeft: TRACK.inset,
     gap: space.lg,
     paddingVertical: TRACK.padding,
-    paddingRight: space.md,
+    paddingRight: space.xs,
     borderWidth: TRACK.width,
     borderRadius: radius.sheet,
     borderColor: colors.rose.shape,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Column, Text } from '@/components/ui';
-import { space, useColors } from '@/theme';
+import { space, textSize, useColors } from '@/theme';
 import { BLOCK_PADDING, Branch, LoopAndPath, RAIL_X } from './LoopAndPath';
 import { StepNode } from './StepNode';
 import { STEPS } from './steps';
@@ -18,7 +18,7 @@ const SIZE = { width: CENTRE.x + RADIUS + NODE / 2, height: 2 * CENTRE.y };
 function Cycle(): ReactElement {
   const stroke = useColors().rose.shape;
   return (
-    <View style={SIZE}>
+    <View style={styles.cycle}>
       <Svg {...SIZE} aria-hidden>
         <Circle cx={CENTRE.x} cy={CENTRE.y} r={RADIUS} stroke={stroke} strokeWidth={2} fill="none" />
         {STEPS.map((_, index) => (
@@ -48,7 +48,7 @@ export function LoopSummary({ card }: { card: SceneCard }): ReactElement {
       <View style={styles.row}>
         <Branch x={CUE_X + 2} y={CENTRE.y} inset={BLOCK_PADDING} />
         <Cycle />
-        <Column gap="xs" grow>
+        <Column gap="xs" style={styles.words}>
           <Text variant="overline" ink="rose">
             Mental Loop
           </Text>
@@ -59,4 +59,9 @@ export function LoopSummary({ card }: { card: SceneCard }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md } });
+const styles = StyleSheet.create({
+  // Large text drops below the cycle, clear of the branch.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingLeft: RAIL_X },
+  cycle: { ...SIZE, marginLeft: -RAIL_X },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textSize(120) },
+});

@@ -31,7 +31,7 @@ export function TabBar({ state, navigateToTab, insets }: TabBarProps): ReactElem
             style={styles.tab}
           >
             <Icon name={selected ? activeIcon : icon} size={24} ink={ink} />
-            <Text variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.6}>
+            <Text variant="caption" ink={ink} numberOfLines={1} pinned>
               {label}
             </Text>
           </Touchable>
@@ -43,5 +43,5 @@ export function TabBar({ state, navigateToTab, insets }: TabBarProps): ReactElem
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: '19%', alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
 }));

@@ -30,12 +30,12 @@ export function ToastHost(): ReactElement {
       {toast && (
         <Row style={styles.toast}>
           <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} ink="onFill" />
-          <Text variant="small" ink="onFill" style={styles.passive}>
+          <Text variant="small" ink="onFill" pinned style={styles.passive}>
             {toast.message}
           </Text>
           {toast.action && (
             <Touchable onPress={act} style={styles.action}>
-              <Text variant="label" ink="onFill" style={styles.underlined}>
+              <Text variant="label" ink="onFill" pinned style={styles.underlined}>
                 {toast.action.label}
               </Text>
             </Touchable>

@@ -24,7 +24,7 @@ export function Header({ title, top, onBack = goBack, actions, toolbar }: Header
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <Row gap="xs" style={[styles.bar, top && styles.topBar]}>
         {!top && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-        <Text variant={top ? 'page' : 'section'} headingLevel={1} numberOfLines={1} grow>
+        <Text variant={top ? 'page' : 'section'} headingLevel={1} numberOfLines={1} pinned grow>
           {title}
         </Text>
         {actions}

@@ -24,10 +24,10 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, option.label.includes(' ') && styles.wrappable]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
-              <Text variant="label" ink={selected ? 'green' : 'neutral'} centred>
+              <Text variant="label" ink={selected ? 'green' : 'neutral'} pinned centred>
                 {option.label}
               </Text>
             </View>
@@ -39,8 +39,9 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.card, backgroundColor: colors.neutral.tint },
-  target: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET, padding: 3 },
+  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.neutral.tint },
+  target: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  wrappable: { flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.input + 1 },
   selected: { backgroundColor: colors.card, boxShadow: colors.cardShadow },
 }));

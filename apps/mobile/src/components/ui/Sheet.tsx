@@ -14,11 +14,13 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Lifts the sheet above a phone's keyboard. In a browser that input throws on blur, and is not needed. */
-export const SheetInput = (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as ComponentType<TextInputProps>;
+const IN_BROWSER = Platform.OS === 'web';
 
-/** A browser would scroll the sheet's frame to reach the focused input while the sheet is still sliding in. */
-const UNSCROLLABLE = Platform.select<object>({ web: { overflow: 'clip' } });
+/** Lifts the sheet above a phone's keyboard. In a browser that input throws on blur, and is not needed. */
+export const SheetInput = (IN_BROWSER ? TextInput : BottomSheetTextInput) as ComponentType<TextInputProps>;
+
+/** Replaces the sheet's own frame, which a browser would scroll to reach the input while it is still sliding in. */
+const UNSCROLLABLE = IN_BROWSER && ({ overflow: 'clip' } as object);
 const OPENING = { duration: 200 };
 
 /** A bottom sheet, shown for as long as it is rendered. The modal around it answers Android's back button. */
@@ -29,7 +31,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.column}>
+        <View style={[styles.column, UNSCROLLABLE]}>
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
@@ -37,7 +39,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             enablePanDownToClose
             keyboardBlurBehavior="restore"
             topInset={top}
-            containerStyle={UNSCROLLABLE}
+            detached={IN_BROWSER}
             animationConfigs={OPENING}
             backgroundComponent={null}
             handleComponent={null}
@@ -50,7 +52,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             >
               <View style={styles.handle} />
               <Row>
-                <Text variant="section" headingLevel={1} grow>
+                <Text variant="section" headingLevel={1} pinned grow>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />

@@ -1,11 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type Colors, type Tone } from '@/theme';
+import {
+  PINNED_TEXT_SCALE,
+  pinnedTypography,
+  typography,
+  type TextVariant,
+  useColors,
+  type Colors,
+  type Tone,
+} from '@/theme';
 
 export type Ink = Tone | 'main' | 'secondary' | 'onFill';
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
+  /** In a bar that stays on screen. */
+  pinned?: boolean;
   ink?: Ink;
   centred?: boolean;
   /** Takes the room left in a row. */
@@ -22,6 +32,7 @@ export function inkColor(colors: Colors, ink: Ink): string {
 export function Text({
   variant = 'body',
   ink = 'main',
+  pinned,
   centred,
   grow,
   headingLevel,
@@ -32,7 +43,15 @@ export function Text({
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      style={[typography[variant], styles.text, { color }, centred && styles.centred, grow && styles.grow, style]}
+      maxFontSizeMultiplier={pinned ? PINNED_TEXT_SCALE : undefined}
+      style={[
+        (pinned ? pinnedTypography : typography)[variant],
+        styles.text,
+        { color },
+        centred && styles.centred,
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     />
   );
