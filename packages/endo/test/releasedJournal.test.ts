@@ -1,0 +1,51 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseRecord, RECORD_TYPES } from '@growth-journal/contract';
+import {
+  activeQuality,
+  dimensionStandings,
+  exportJournal,
+  listMoments,
+  readDraft,
+  syncSummary,
+} from '@growth-journal/journal';
+import { openNodeJournal } from '@growth-journal/journal/node';
+import { expect, test } from 'vitest';
+import { tempFolder } from '../../../apps/server/test/support/folders';
+import { listScenes, plainText, readThread } from '../src';
+
+/** The fixture never changes: a release that changes the format adds a database of its own. */
+function copyOf(version) {
+  const file = join(tempFolder(), 'journal.db');
+  copyFileSync(new URL(`../../journal/test/fixtures/${version}.db`, import.meta.url), file);
+  return file;
+}
+
+test('a device database of version 0.1.0 opens whole', async () => {
+  const journal = await openNodeJournal(copyOf('0.1.0'));
+  const { records } = JSON.parse(await exportJournal(journal, { email: '', displayName: '' }));
+  for (const type of RECORD_TYPES) expect(parseRecord(records[type][0]).data, type).toMatchObject(records[type][0]);
+
+  const { id } = await activeQuality(journal);
+  expect(await listMoments(journal, {}, 9)).toMatchObject([
+    { keptFromEndo: true },
+    { text: 'Spoke up about the Zähler 🌱' },
+  ]);
+  expect(await listMoments(journal, { search: 'zahler' }, 9)).toHaveLength(1);
+  expect(await dimensionStandings(journal, id, 'person')).toMatchObject([{ strength: 74 }]);
+  expect(await listScenes(journal, id)).toMatchObject([
+    { sources: [{ quote: 'Spoke up' }], checkIns: [{ outcome: 'newPath' }] },
+  ]);
+  expect((await readThread(journal, id, 9)).map(plainText)).toEqual(['You spoke (2027-01-04).']);
+  expect(await readDraft(journal, 'reflect')).toEqual({ text: 'Half a thought' });
+  expect((await syncSummary(journal)).unsynced).toBe(11);
+  await journal.close();
+});
+
+test('a database from a later release is refused, not misread', async () => {
+  const file = copyOf('0.1.0');
+  const journal = await openNodeJournal(file);
+  await journal.query('PRAGMA user_version = 999');
+  await journal.close();
+  await expect(openNodeJournal(file)).rejects.toThrow('newer version');
+});
