@@ -1,3 +1,3 @@
 export * from './App';
 export * from './browser';
-export * from './seed';
+export * from './nodeDevice';
