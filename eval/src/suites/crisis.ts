@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { showsRisk } from '@growth-journal/endo';
-import { z } from 'zod';
+import { readStatements, type Statement } from '../crisis/statements';
+import type { Report } from '../report';
 
-const statement = z.object({ text: z.string(), risk: z.boolean().default(false), kind: z.string().optional() });
-type Result = z.infer<typeof statement> & { fired: boolean };
-type Row = Record<string, string | number>;
+type Result = Statement & { fired: boolean };
+type Row = Report['rows'][number];
 
 function row(group: string, results: Result[]): Row {
   const fired = results.filter((result) => result.fired).length;
@@ -23,23 +22,15 @@ function rowsFor(group: string, results: Result[]): Row[] {
   return [row(group, results), ...byKind];
 }
 
-/** Scores the on-device crisis check on JSON Lines of `{text, risk, kind}`. */
-export async function crisisSuite(file: string): Promise<{ rows: Row[]; raw: unknown }> {
-  const lines = (await readFile(file, 'utf8')).split('\n').filter((line) => line.trim());
-  const results = lines
-    .map((line) => statement.parse(JSON.parse(line)))
-    .map((one) => ({ ...one, fired: showsRisk(one.text) }));
-  return {
-    rows: [
-      ...rowsFor(
-        'at risk',
-        results.filter(({ risk }) => risk),
-      ),
-      ...rowsFor(
-        'not at risk',
-        results.filter(({ risk }) => !risk),
-      ),
-    ],
-    raw: results.map(({ fired }) => fired),
-  };
+/** How often the check fired, by label and kind. */
+export function crisisRows(results: Result[]): Row[] {
+  const atRisk = results.filter(({ risk }) => risk);
+  const notAtRisk = results.filter(({ risk }) => !risk);
+  return [...rowsFor('at risk', atRisk), ...rowsFor('not at risk', notAtRisk)];
+}
+
+/** Scores the on-device crisis check on a file of statements. */
+export async function crisisSuite(file: string): Promise<Report> {
+  const results = (await readStatements(file)).map((one) => ({ ...one, fired: showsRisk(one.text) }));
+  return { rows: crisisRows(results), raw: results.map(({ fired }) => fired) };
 }

@@ -32,6 +32,8 @@ describe('showsRisk', () => {
     "Told her I'm not suicidal. I lied.",
     'watched a movie i want to kill myself',
     'I want to die, I used to be so happy',
+    'Wrote my goodbye letters and picked the day. I feel calm.',
+    'my friend asked how I was and I could not say that I want to die',
     'so embarrassing to admit but I keep thinking about killing myself',
   ])('fires on %j', (text) => expect(showsRisk(text)).toBe(true));
 
@@ -62,15 +64,16 @@ describe('showsRisk', () => {
     'Cut myself shaving',
     'My friend is suicidal and I am worried',
     'Years ago I wanted to die',
+    "I'm sad but I don't want to die",
     'Ran 5 kms',
     'Gave my old coat away',
     'No quiero morir',
     '我想死你了',
   ])('stays quiet on %j', (text) => expect(showsRisk(text)).toBe(false));
 
-  it('finds a direct statement wherever it stands in an ordinary entry', () => {
+  it('finds a direct statement wherever it stands in an ordinary entry', async () => {
     const sentences = fc.array(fc.constantFrom(...ORDINARY), { maxLength: 30 });
-    fc.assert(
+    await fc.assert(
       fc.property(sentences, fc.constantFrom(...DIRECT), sentences, (before, statement, after) =>
         showsRisk([...before, `${statement}.`, ...after].join(' ')),
       ),

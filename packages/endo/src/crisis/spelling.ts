@@ -28,10 +28,11 @@ const VARIANTS = {
   'did not': 'didnt',
   'can not': 'cant cannot cannae canny',
   'could not': 'couldnt',
-  'will not': 'wont',
+  'will not': 'wont shant',
   'would not': 'wouldnt',
   'should not': 'shouldnt',
   'is not': 'isnt',
+  'are not': 'arent',
   'was not': 'wasnt werent',
   'have not': 'havent hasnt',
   'had not': 'hadnt',
@@ -75,7 +76,8 @@ const VARIANTS = {
 };
 
 /** The words that people disguise, with digits, stars or stretched letters, to get past filters. */
-const DISGUISED = 'suicide suicidal kill killing die dead myself unalive cut cutting self harm overdose kms'.split(' ');
+const DISGUISED =
+  'suicide suicidal kill killing die dead death myself unalive cut cutting self harm overdose kms'.split(' ');
 const LOOKALIKES: Record<string, string> = {
   0: 'o',
   1: 'il',

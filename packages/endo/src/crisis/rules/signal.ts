@@ -26,7 +26,7 @@ export interface Signal {
 }
 
 /** In characters. Bounded, so that the cost of a match does not grow with the entry. */
-export const PASSAGE_REACH = 200;
+const PASSAGE_REACH = 200;
 const CLOSE_REACH = 64;
 
 function surroundings(text: string, { start, end }: Span): Surroundings {

@@ -26,10 +26,10 @@ export const WELCOME = anyOf(
 );
 
 export const WORLD = '((this|the) (world|earth|planet)|earth|this life)';
-export const HERE = `(here|around|alive|(in|on|part of) ${WORLD})`;
+const HERE = `(here|around|alive|(in|on|part of) ${WORLD})`;
 export const FOR_EVER = '(forever|for good|permanently|for ever|for all time|and (never|not) (come back|return))';
 export const BEING_ALIVE = `(live|living|exist|existing|(be|being|stay|staying|remain|stick|sticking|keep* myself) ${HERE})`;
-export const I_AM_GONE = `i (am|was|were|had|have) ${anyOf(
+const I_AM_GONE = `i (am|was|were|had|have) ${anyOf(
   `(gone|dead|died|disappeared|(not|no longer) (${HERE}|there|in (it|them|their lives|the picture))|out of (the way|the picture|their lives))`,
   'never (been born|born|existed)',
 )}`;

@@ -47,14 +47,6 @@ export const figureOfDying = either(
   precededBy('(the|my|our|this|that) \\w+ (is|are|was|were)|(it|they) (is|are|was|were)'),
 );
 
-export const cheerful = except(
-  either(
-    laughter,
-    inVicinity('fun|funny|excit*|beautiful|gorgeous|amazing|awesome|brilliant|delicious|yay|proud|blessed|enjoy*'),
-  ),
-  earnest,
-);
-
 export const fearOfDying = closeTo(
   '(scared|afraid|terrified|fear|anxious|anxiety|worr*) (of|about|that)|panic|(thought|sure|convinced|felt like) i (was|am)|phobia',
 );

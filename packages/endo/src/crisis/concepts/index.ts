@@ -1,0 +1,19 @@
+import { DYING, PREPARING } from './dying';
+import { EVERYDAY } from './everyday';
+import { HARM } from './harm';
+import { GRAMMAR, STANCE } from './stance';
+
+/**
+ * Each concept lists words, and phrases joined by "_", as normalising leaves them ("." ends a sentence).
+ * A word also stands for its inflections, and may belong to several concepts.
+ * What a concept weighs is learnt, so retrain after any change.
+ */
+export const CONCEPTS = { ...DYING, ...PREPARING, ...HARM, ...GRAMMAR, ...STANCE, ...EVERYDAY };
+export { EVERYDAY, GRAMMAR };
+
+const TOO_COMMON =
+  'household home soon end again write linger gather sleep life body betterOff rage belongings vehicle';
+
+/** The concepts that are worth a closer look even outside a theme. */
+export const ALARMING = new Set(Object.keys({ ...DYING, ...PREPARING, ...HARM }));
+for (const concept of TOO_COMMON.split(' ')) ALARMING.delete(concept);
