@@ -1,5 +1,5 @@
 import type { CoachMessage } from '@growth-journal/contract';
-import { addMessage, answerMessage } from '@growth-journal/endo';
+import { addMessage, answerMessage, warmUp } from '@growth-journal/endo';
 import { useEffect } from 'react';
 import type { Task } from '@/stores';
 import { useAccount } from './useAccount';
@@ -33,9 +33,8 @@ export function useCoach(qualityId: string): Coach {
   };
 }
 
-/** Loads the word lists and reads up on names while the person is still deciding what to ask. */
-export function useWarmEndo(): void {
+export function useWarmEndo(qualityId: string): void {
   const { endo } = useAccount();
   // A failure here comes up again, and is shown, with the first real request.
-  useEffect(() => void endo.beginExchange().catch(() => undefined), [endo]);
+  useEffect(() => void warmUp(endo, qualityId).catch(() => undefined), [endo, qualityId]);
 }

@@ -9,6 +9,7 @@ import {
   type DimensionStanding,
 } from '@growth-journal/journal';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createContext, use } from 'react';
 import { useAccount } from './useAccount';
 import { useJournalQuery } from './useJournalQuery';
 
@@ -41,9 +42,10 @@ export function useQualitiesQuery(): UseQueryResult<Qualities> {
   });
 }
 
+export const QualitiesContext = createContext<Qualities | null>(null);
+
 export function useQualities(): Qualities {
-  // The cache is emptied on sign-out, a frame before the screens go.
-  return useQualitiesQuery().data ?? { all: [], active: null, today: '1970-01-01' };
+  return use(QualitiesContext)!;
 }
 
 export function useToday(): Day {

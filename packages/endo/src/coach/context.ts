@@ -114,3 +114,11 @@ export async function prepareCoach(
   };
   return { request, exchange };
 }
+
+/** Does a first message's slow parts (word lists, new names, cold caches) while the person decides what to ask. */
+export async function warmUp(endo: Endo, qualityId: string): Promise<void> {
+  const exchange = await endo.beginExchange();
+  await overviewOf(endo.journal, exchange, qualityId);
+  const recent = await listMoments(endo.journal, { qualityId, forEndo: true }, LIMITS.coachMoments);
+  for (const moment of recent) outgoingMoment(exchange, moment);
+}

@@ -53,7 +53,7 @@ function lockOn(mode: EndoMode, missing: Missing): ReactElement | null {
 export function EndoScreen({ quality }: { quality: Quality }): ReactElement {
   const { mode } = useEndoMode();
   const ModeView = VIEWS[mode];
-  useWarmEndo();
+  useWarmEndo(quality.id);
   const toolbar = (
     <Segmented
       label="Mode"

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useQualitiesQuery, useSyncSummary } from '@/hooks';
+import { QualitiesContext, useQualitiesQuery, useSyncSummary } from '@/hooks';
 import { FirstSync } from './FirstSync';
 import { Breakdown } from './Interlude';
 import { useStackOptions } from './useStackOptions';
@@ -19,14 +19,16 @@ function JournalStack(): ReactElement | null {
   if (!qualities.data) return qualities.error && <Breakdown onRetry={() => void qualities.refetch()} />;
   const hasQuality = qualities.data.active !== null;
   return (
-    <Stack screenOptions={screenOptions}>
-      <Stack.Protected guard={hasQuality} redirectTo="onboarding">
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="reflect" />
-      </Stack.Protected>
-      <Stack.Protected guard={!hasQuality} redirectTo="(tabs)">
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+    <QualitiesContext value={qualities.data}>
+      <Stack screenOptions={screenOptions}>
+        <Stack.Protected guard={hasQuality} redirectTo="onboarding">
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="reflect" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasQuality} redirectTo="(tabs)">
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </QualitiesContext>
   );
 }
