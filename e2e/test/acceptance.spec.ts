@@ -40,7 +40,7 @@ test('acceptance 3: Reflect refuses empty text, and resistance stays within 1 to
 
   await app.field('What happened?').fill('Asked for the raise');
   await app.role('radio', 'Habit slip').click();
-  await app.field('Tags').fill('Work,  work, #work #money');
+  await app.field('Tags').fill('work,  Work, #work #money');
   await app.tap('Save');
   await expect(app.text('Resistance 10 of 10')).toBeVisible();
   await expect(app.text('Habit slip')).toBeVisible();

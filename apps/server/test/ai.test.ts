@@ -11,7 +11,7 @@ const REQUESTS = {
   coach: { moments: [moment], messages: [{ role: 'user', text: SECRET }] },
   patterns: { earlier: [moment], later: [moment] },
   scenes: { moments: [moment] },
-  'smaller-step': { card: { title: SECRET }, checkIns: [], moments: [] },
+  'smaller-step': { card: { title: SECRET, mentalLoop: SECRET, newPath: SECRET }, checkIns: [], moments: [] },
 };
 
 let gemini, server, url;

@@ -1,7 +1,7 @@
 import { findBareUrls, findEmails, findHandles, findMarkedUrls, findSpelledEmails } from './patterns/addresses';
 import { findPhones } from './patterns/phones';
 import type { Lexicon } from './lexicon/lexicon';
-import { findPeople, type IsKnown } from './people/findPeople';
+import { doubtfulNames, findPeople, type IsKnown } from './people/findPeople';
 import { nameSecrets, secretsInRun } from './people/nameSecrets';
 import { findTypedPlaceholders } from './placeholders';
 import { compileRules, type Rule } from './rules';
@@ -11,8 +11,8 @@ import { createTokeniser } from './text/tokens';
 import { blankOut, type Range } from './text/words';
 
 export interface Detector {
-  /** What to hide, in order and without overlaps, and the words that surely name people. */
-  detect(text: string, isKnown: IsKnown): { secrets: Secret[]; sureKeys: string[] };
+  /** What to hide, in order and without overlaps, and the words that surely name people. `wasHidden` adds doubtful names. */
+  detect(text: string, isKnown: IsKnown, wasHidden?: IsKnown): { secrets: Secret[]; sureKeys: string[] };
   /** The people whom a text surely names, whatever the rules say. */
   surePeople(text: string, isKnown: IsKnown): Secret[];
 }
@@ -45,10 +45,11 @@ export function createDetector(lexicon: Lexicon, wordRules: readonly Rule[]): De
   const rules = compileRules(wordRules);
 
   return {
-    detect(text, isKnown) {
+    detect(text, isKnown, wasHidden) {
       const { secrets, prose } = matchPatterns(text, lexicon);
       const uses = inSentences(tokenise(prose));
       const { named, sure } = findPeople(uses, isKnown);
+      if (wasHidden) for (const use of doubtfulNames(uses, wasHidden)) named.add(use);
       const verdicts = rules.verdicts(uses);
       const kindInRun = (key: string): SecretKind | undefined => {
         const verdict = rules.verdictOn(key);

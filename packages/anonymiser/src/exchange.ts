@@ -9,6 +9,8 @@ import { isName } from './secret';
 /** One conversation with the AI. */
 export interface Exchange extends Aliases {
   hide(text: string): Hiding;
+  /** For tags and for restored AI output, which lack the cues of a person's own sentences. It hides more. */
+  hideWarily(text: string): Hiding;
   /** Puts back what this exchange hid. Any other placeholder becomes neutral words. */
   restore(text: string): string;
 }
@@ -28,37 +30,40 @@ function asName(spelling: string): string {
 export function createExchange({ detector, isKnown, numberName }: Journal, randomId: () => string): Exchange {
   const originals = new Map<string, string>();
   const met = new Set<string>();
+  const hiddenNames = new Set<string>();
   const numberOther = createNumbering();
+
+  function hide(text: string, wasHidden?: (key: string) => boolean): Hiding {
+    const { secrets, sureKeys } = detector.detect(text, (key) => met.has(key) || isKnown(key), wasHidden);
+    for (const key of sureKeys) met.add(key);
+    const spans: HiddenSpan[] = [];
+    let [hidden, copied] = ['', 0];
+    for (const { start, end, key, kind: found } of secrets) {
+      const { kind, number } = isName(found) ? numberName(key, found) : numberOther(`${found} ${key}`, found);
+      if (isName(found)) hiddenNames.add(key);
+      const placeholder = placeholderFor(kind, number);
+      const [spelling, earlier] = [text.slice(start, end), originals.get(placeholder)];
+      // A shouted spelling gives way to a calm one.
+      if (earlier === undefined || earlier === earlier.toUpperCase())
+        originals.set(placeholder, isName(kind) ? asName(spelling) : spelling);
+      hidden += text.slice(copied, start) + placeholder;
+      copied = end;
+      spans.push({
+        start,
+        end,
+        hiddenStart: hidden.length - placeholder.length,
+        hiddenEnd: hidden.length,
+        placeholder,
+        kind,
+      });
+    }
+    return { text: (hidden + text.slice(copied)) as HiddenText, spans };
+  }
 
   return {
     ...createAliases(randomId),
-
-    hide(text) {
-      const { secrets, sureKeys } = detector.detect(text, (key) => met.has(key) || isKnown(key));
-      for (const key of sureKeys) met.add(key);
-      const spans: HiddenSpan[] = [];
-      let [hidden, copied] = ['', 0];
-      for (const { start, end, key, kind: found } of secrets) {
-        const { kind, number } = isName(found) ? numberName(key, found) : numberOther(`${found} ${key}`, found);
-        const placeholder = placeholderFor(kind, number);
-        const [spelling, earlier] = [text.slice(start, end), originals.get(placeholder)];
-        // A shouted spelling gives way to a calm one.
-        if (earlier === undefined || earlier === earlier.toUpperCase())
-          originals.set(placeholder, isName(kind) ? asName(spelling) : spelling);
-        hidden += text.slice(copied, start) + placeholder;
-        copied = end;
-        spans.push({
-          start,
-          end,
-          hiddenStart: hidden.length - placeholder.length,
-          hiddenEnd: hidden.length,
-          placeholder,
-          kind,
-        });
-      }
-      return { text: (hidden + text.slice(copied)) as HiddenText, spans };
-    },
-
+    hide: (text) => hide(text),
+    hideWarily: (text) => hide(text, (key) => hiddenNames.has(key) || isKnown(key)),
     restore: (text) => restorePlaceholders(text, originals),
   };
 }

@@ -19,7 +19,10 @@ export function keysOf(text: string): string[] {
 
 export function compileRules(rules: readonly Rule[]): Rules {
   const byFirstWord = new Map<string | undefined, { keys: string[]; hide: boolean }[]>();
-  for (const { word, hide } of rules) {
+  const plurals = rules.flatMap(({ word, hide }) =>
+    hide ? ['s', 'es'].map((ending) => ({ word: word + ending, hide })) : [],
+  );
+  for (const { word, hide } of [...rules, ...plurals]) {
     const keys = keysOf(word);
     byFirstWord.set(keys[0], [...(byFirstWord.get(keys[0]) ?? []), { keys, hide }]);
   }

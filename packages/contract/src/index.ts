@@ -8,3 +8,4 @@ export * from './records';
 export * from './sync';
 export * from './text';
 export * from './time';
+export * from './fingerprint';

@@ -4,6 +4,7 @@ import {
   analysisSchema,
   evidenceSchema,
   isPurged,
+  keepingSchema,
   type Analysis,
   type Moment,
   type PurgedRecord,
@@ -14,23 +15,27 @@ import { DAY_MS } from './time';
 
 const ANALYSIS_FIELDS = analysisSchema.keyof().options;
 const EVIDENCE_FIELDS = evidenceSchema.keyof().options;
-const WITHOUT_MACHINE_FIELDS = Object.fromEntries([...ANALYSIS_FIELDS, ...EVIDENCE_FIELDS].map((key) => [key, null]));
+const KEEPING_FIELDS = keepingSchema.keyof().options;
+const WITHOUT_STAMPED_PARTS = Object.fromEntries(
+  [...ANALYSIS_FIELDS, ...EVIDENCE_FIELDS, ...KEEPING_FIELDS].map((key) => [key, null]),
+);
 const ANALYSIS_RANK: Record<Analysis['analysisState'], number> = { pending: 0, failed: 1, skipped: 2, done: 3 };
 
 /**
  * Joins two versions of one record. Device and server both use it, and the order of the two does not matter.
- * The person's latest edit wins; what a machine added merges apart, on its own stamp.
+ * The person's latest edit wins; "Keep from Endo" and what a machine added merge apart, on their own stamps.
  */
 export function mergeRecords(one: SyncRecord, other: SyncRecord): SyncRecord {
   const winner = highest(one, other, [
     ({ updatedAt }) => updatedAt,
     (record) => (isPurged(record) ? 2 : record.deletedAt ? 1 : 0),
-    (record) => stableStringify({ ...record, ...WITHOUT_MACHINE_FIELDS }),
+    (record) => stableStringify({ ...record, ...WITHOUT_STAMPED_PARTS }),
     stableStringify,
   ]);
   const loser = winner === one ? other : one;
   if (isPurged(winner) || isPurged(loser)) return winner;
-  if (winner.type === 'moment' && loser.type === 'moment') return withLatestAnalysis(winner, loser);
+  if (winner.type === 'moment' && loser.type === 'moment')
+    return withLatestKeeping(withLatestAnalysis(winner, loser), loser);
   if (winner.type === 'sceneCard' && loser.type === 'sceneCard') return withLatestEvidence(winner, loser);
   return winner;
 }
@@ -49,14 +54,18 @@ export function purgedForm({ type, id, createdAt, updatedAt, deletedAt }: SyncRe
 }
 
 function withLatestAnalysis(winner: Moment, loser: Moment): Moment {
-  // A kept moment takes no analysis, and its own "skipped" says nothing of the text.
-  if (winner.text !== loser.text || winner.keptFromEndo || loser.keptFromEndo) return winner;
+  if (winner.text !== loser.text) return winner;
   const analysis = highest(pick(winner, ANALYSIS_FIELDS), pick(loser, ANALYSIS_FIELDS), [
     ({ analysedAt }) => analysedAt ?? '',
     ({ analysisState }) => ANALYSIS_RANK[analysisState],
     stableStringify,
   ]);
   return { ...winner, ...analysis };
+}
+
+function withLatestKeeping(winner: Moment, loser: Moment): Moment {
+  const keeping = highest(winner, loser, [({ keptAt }) => keptAt ?? '', ({ keptFromEndo }) => Number(keptFromEndo)]);
+  return { ...winner, ...pick(keeping, KEEPING_FIELDS) };
 }
 
 function withLatestEvidence(winner: SceneCard, loser: SceneCard): SceneCard {

@@ -47,17 +47,18 @@ const PLAIN_FORMS: Record<string, string> = {
   œ: 'oe',
 };
 
-/** "Work", " work" and "#work" are one tag. */
+/** "Work", " work" and "#work" are one tag. The first spelling stays, since its capitals may mark a name. */
 export function tidyTags(tags: readonly string[]): string[] {
-  const tidy = tags.map((tag) =>
-    tag
+  const byKey = new Map<string, string>();
+  for (const typed of tags) {
+    const tag = typed
       .normalize('NFC')
-      .replace(/^[\s#]+/, '')
+      .replace(/^[\s#＃]+/, '')
       .replace(/\s+/g, ' ')
-      .trim()
-      .toLowerCase(),
-  );
-  return [...new Set(tidy)].filter(Boolean);
+      .trim();
+    if (tag && !byKey.has(foldText(tag))) byKey.set(foldText(tag), tag);
+  }
+  return [...byKey.values()];
 }
 
 /** Fits a machine's text into a field, ending at a word where it can. Never used on what a person wrote. */

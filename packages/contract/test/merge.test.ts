@@ -19,6 +19,7 @@ const moments = fc
     text: one('a', 'b'),
     dimensionId: one('d', 'e'),
     keptFromEndo: one(false, false, true),
+    keptAt: stamp,
     analysedAt: stamp,
     analysisState: one('pending', 'failed', 'done'),
     aiTags: one([], ['x']),
@@ -40,7 +41,7 @@ test('order does not matter, and merging either version again changes nothing', 
     expect(mergeRecords(b, a)).toEqual(merged);
     for (const again of [a, b, merged]) expect(mergeRecords(merged, again)).toEqual(merged);
   });
-  fc.assert(property, { seed: 1, numRuns: 5000 });
+  return fc.assert(property, { seed: 1, numRuns: 5000 });
 });
 
 test('the later edit wins, even over a delete or a purge', () => {
@@ -56,19 +57,19 @@ test('on equal stamps a purge beats a delete beats an edit', () => {
   expect(mergeRecords(deleted, purgedForm(deleted))).toEqual(purgedForm(deleted));
 });
 
-test('an analysis joins a later version only if the text is the same and not kept from Endo', () => {
+test('an analysis joins a later version only if the text is the same', () => {
   const join = (fields) => mergeRecords(moment(done), moment({ updatedAt: at(2), ...fields }));
   expect(join({ dimensionId: 'moved' })).toMatchObject({ dimensionId: 'moved', ...done });
   expect(join({ text: 'changed' })).toMatchObject({ analysisState: 'pending', aiTags: [] });
-  expect(join({ keptFromEndo: true, analysisState: 'skipped' })).toMatchObject({
-    analysisState: 'skipped',
-    aiTags: [],
-  });
 });
 
-test('a moment given back to Endo does not inherit "skipped"', () => {
-  const kept = moment({ keptFromEndo: true, analysisState: 'skipped', analysedAt: at(9) });
-  expect(mergeRecords(kept, moment({ updatedAt: at(2) })).analysisState).toBe('pending');
+test('a later edit made without knowing of "Keep from Endo" does not undo it; a later change of mind does', () => {
+  const kept = moment({ keptFromEndo: true, keptAt: at(2) });
+  expect(mergeRecords(kept, moment({ text: 'edited', updatedAt: at(3) }))).toMatchObject({
+    text: 'edited',
+    keptFromEndo: true,
+  });
+  expect(mergeRecords(kept, moment({ keptAt: at(3) })).keptFromEndo).toBe(false);
 });
 
 test('on equal analysis stamps done beats failed beats pending, and a later retry beats both', () => {

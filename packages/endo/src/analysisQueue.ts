@@ -15,12 +15,16 @@ async function analyse(endo: Endo, exchange: Exchange, moments: Moment[]): Promi
   const knownTags = await commonTags(endo.journal, { forEndo: true }, MOST_KNOWN_TAGS);
   const { reply, demo } = await endo.ask(analyseRoute, {
     items: moments.map(({ id, text }) => ({ alias: exchange.alias(id), text: exchange.hide(text).text })),
-    knownTags: knownTags.map((tag) => exchange.hide(tag).text),
+    knownTags: knownTags.map((tag) => exchange.hideWarily(tag).text),
   });
   return new Map(
-    reply.map(({ alias, sentiment, score, tags, risk = false }) => {
+    reply.map((result): [string, AnalysisResult] => {
+      const id = exchange.idOf(result.alias) ?? '';
+      // What Gemini refuses to read may well be a crisis.
+      if ('blocked' in result) return [id, { blocked: true, risk: true, demo }];
+      const { sentiment, score, tags, risk = false } = result;
       const aiTags = tidyTags(tags.map((tag) => exchange.restore(tag))).map((tag) => shorten(tag, LIMITS.tag));
-      return [exchange.idOf(alias) ?? '', { sentiment, sentimentScore: score, aiTags, risk, demo }];
+      return [id, { sentiment, sentimentScore: score, aiTags, risk, demo }];
     }),
   );
 }

@@ -38,5 +38,7 @@ export function spreadOverTime(
       .map((outline) => ({ outline, worth: worth(outline) }))
       .sort((a, b) => b.worth - a.worth),
   );
-  return Array.from({ length: Math.ceil(size) }, (_, rank) => stretches.flatMap((stretch) => stretch[rank]?.outline ?? [])).flat();
+  return Array.from({ length: Math.ceil(size) }, (_, rank) =>
+    stretches.flatMap((stretch) => stretch[rank]?.outline ?? []),
+  ).flat();
 }

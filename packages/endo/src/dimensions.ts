@@ -1,4 +1,5 @@
 import { dimensionsRoute, LIMITS, shorten, type DimensionDraft } from '@growth-journal/contract';
+import { RuleError } from '@growth-journal/journal';
 import type { Endo } from './endo';
 
 export async function proposeDimensions(
@@ -6,7 +7,10 @@ export async function proposeDimensions(
   qualityName: string,
 ): Promise<{ dimensions: DimensionDraft[]; demo: boolean }> {
   const exchange = await endo.beginExchange();
-  const { reply, demo } = await endo.ask(dimensionsRoute, { name: exchange.hide(qualityName).text });
+  const name = exchange.hide(qualityName).text;
+  if (/^(\[\w+\]\s*)+$/.test(name))
+    throw new RuleError(`${qualityName} looks like a name, so it is hidden from Endo.`, 'name');
+  const { reply, demo } = await endo.ask(dimensionsRoute, { name });
   const dimensions = reply.map(({ name, description }) => ({
     name: shorten(exchange.restore(name), LIMITS.name.max),
     description: shorten(exchange.restore(description), LIMITS.dimensionDescription),

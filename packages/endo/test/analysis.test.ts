@@ -22,7 +22,7 @@ test('moments go in batches of ten, without those that are too short or kept', a
   await startQueue();
   expect(stack.gemini.requests.map(({ data }) => data.items.length)).toEqual([10, 2]);
   expect(stack.gemini.requests[0].data.knownTags).toEqual(['work']);
-  expect(await states()).toEqual(['skipped', 'skipped', ...Array(12).fill('done')]);
+  expect(await states()).toEqual(['skipped', 'pending', ...Array(12).fill('done')]);
 });
 
 test('it retries after 10 s, 60 s and 5 min, across restarts, then fails until asked again', async () => {
@@ -88,7 +88,9 @@ test('a missing, malformed or blocked result fails only its own moment', async (
     };
   };
   await startQueue();
-  expect(await states()).toEqual(['pending', 'pending', 'pending', 'done']);
+  expect(await states()).toEqual(['pending', 'pending', 'skipped', 'done']);
+  expect(await listMoments(stack.journal, { search: 'forbidden' }, 1)).toMatchObject([{ risk: true, sentiment: null }]);
+  expect(await listMoments(stack.journal, { forEndo: true }, 9)).toHaveLength(3);
 });
 
 test('tags come back with names restored and no raw placeholder', async () => {
@@ -96,5 +98,5 @@ test('tags come back with names restored and no raw placeholder', async () => {
   const tags = ['Refusing [PERSON1]', 'missing [PERSON9]', '#Work', 'a fourth'];
   stack.gemini.scripts.analyse = (_request, canned) => ({ answer: { results: [{ ...canned().results[0], tags }] } });
   await startQueue();
-  expect((await getRecord(stack.journal, 'moment', id)).aiTags).toEqual(['refusing priya', 'missing someone', 'work']);
+  expect((await getRecord(stack.journal, 'moment', id)).aiTags).toEqual(['refusing Priya', 'missing someone', 'work']);
 });

@@ -1,5 +1,5 @@
 import { coachRoute, DAY_MS } from '@growth-journal/contract';
-import { deleteMoment, purgeDeleted, setKeptFromEndo, setWordRule } from '@growth-journal/journal';
+import { deleteMoment, purgeDeleted, setKeptFromEndo, settlePlan, setWordRule, tryCard } from '@growth-journal/journal';
 import { describe, expect, test } from 'vitest';
 import { addMessage, answerMessage, lookBack, plainText, readThread } from '../src';
 import { blocked, cutOff, useStack } from './support/stack';
@@ -61,6 +61,22 @@ describe('citations and quotes', () => {
     expect(stack.gemini.requests).toHaveLength(2);
   });
 
+  test.each([
+    ['You wrote "I do… love my job". So?', 'So?'],
+    ['You wrote »I adore it«. So?', 'So?'],
+    ['You wrote "I adore\nit". So?', 'So?'],
+    ['You told Dr. Lee "I adore it". So?', 'So?'],
+    ['You chose "Confidence".', 'You chose "Confidence".'],
+    ["In the '90s at your parents' house.", "In the '90s at your parents' house."],
+    ['Twice [@0] and [[@0], [@1]].', 'Twice (2027-01-06) and (2027-01-06) (2027-01-07).'],
+    ['You "do not love" it, and walked [[@1]].', 'You "do not love" (2027-01-06) it, and walked (2027-01-07).'],
+  ])('%j is shown as %j', async (text, shown) => {
+    await stack.write('I do not love my job');
+    stack.clock.now += DAY_MS;
+    await stack.write('Walked');
+    expect(plainText(await say('Hi', { text }, { text }))).toBe(shown);
+  });
+
   test('a quote with no citation gets one', async () => {
     const { id } = await stack.write('I kept quiet');
     expect((await say('Hi', { text: 'You "kept quiet".' })).message.citedMomentIds).toEqual([id]);
@@ -78,12 +94,13 @@ describe('what was withdrawn does not go out again', () => {
       mentalLoop: 'You hid in the Stationery Cupboard again.',
       newPath: 'If so, then I stay.',
     };
-    await stack.journal.write((tx) =>
-      tx.create('sceneCard', { ...card, qualityId: stack.qualityId, status: 'trying', sourceMomentIds: [id] }),
+    const saved = await stack.journal.write((tx) =>
+      tx.create('sceneCard', { ...card, qualityId: stack.qualityId, sourceMomentIds: [id] }),
     );
+    await tryCard(stack.journal, saved.id, card.newPath);
     await say('Hi', { text: 'You wrote "the stationery cupboard".' });
-    await say('Go on', { text: 'Tell me more.' });
-    expect(lastSent().messages[1].text).toBe('You wrote "the stationery cupboard". (2027-01-06)');
+    await say('Go on', { text: 'That cupboard, uncited.' });
+    expect(lastSent().messages[1].text).toBe('You wrote "the stationery cupboard" (2027-01-06).');
 
     await withdraw(id);
     await say('And now?', { text: 'Well.' });
@@ -92,13 +109,41 @@ describe('what was withdrawn does not go out again', () => {
     await purgeDeleted(stack.journal);
     await say('And later?', { text: 'Well.' });
     expect(JSON.stringify(stack.gemini.requests.slice(-2))).not.toMatch(/cupboard/i);
+    expect(lastSent().overview.pathsBeingTried[0].newPath).toBe(card.newPath);
+  });
+
+  test('a smaller step that echoes a moment outside the evidence', async () => {
+    const { id } = await stack.write('Cried in the clinic car park');
+    const fields = {
+      title: 'Hiding',
+      mentalLoop: 'You hide.',
+      newPath: 'Old plan',
+      qualityId: stack.qualityId,
+      status: 'trying',
+    };
+    const card = await stack.journal.write((tx) => tx.create('sceneCard', fields));
+    await settlePlan(stack.journal, card.id, {
+      newPath: 'If I reach the clinic car park, then I breathe.',
+      drawnFrom: [id],
+    });
+    await setKeptFromEndo(stack.journal, id, true);
+    await say('Hi', { text: 'Hello.' });
+    expect(lastSent().overview.pathsBeingTried[0].newPath).toBe('If I reach …, then I breathe.');
+  });
+
+  test('a restored name that is also a word is hidden again, in replies and in tags', async () => {
+    await stack.write('Argued with my sister Hope', { tags: ['Rose Hill', 'missing hope'] });
+    await say('Hi', { text: '[PERSON1] matters to you. I hope that you two talk it over.' });
+    await say('Yes', { text: 'Go on.' });
+    expect(lastSent().messages[1].text).toBe('[PERSON1] matters to you. I hope that you two talk it over.');
+    expect(JSON.stringify([lastSent().moments, lastSent().overview])).not.toMatch(/hope|rose|hill/i);
   });
 
   test('a new word rule covers earlier messages', async () => {
-    await say('The hospital again', { text: 'The hospital is hard.' });
+    await say('The hospitals again', { text: 'The hospital is hard.' });
     await setWordRule(stack.journal, 'Hospital', true);
     await say('Yes', { text: 'Go on.' });
-    expect(lastSent().messages.map(({ text }) => text)).toEqual(['The [WORD1] again', 'The [WORD1] is hard.', 'Yes']);
+    expect(lastSent().messages.map(({ text }) => text)).toEqual(['The [WORD1] again', 'The [WORD2] is hard.', 'Yes']);
   });
 });
 

@@ -14,7 +14,7 @@ test('a report keeps only wording that stands in what was sent, in the right hal
   stack.gemini.scripts.patterns = () => ({
     answer: {
       repeated: ['have to', 'rest', 'always', '[PERSON1]'],
-      avoided: ['Work'],
+      avoided: ['Work', 'You stopped writing "I hate it"'],
       shifts: [shift, { ...shift, from: 'choose to' }],
     },
   });
@@ -53,4 +53,12 @@ test('proposed Dimensions are three to six, distinct and within their lengths', 
   expect(dimensions[0].description.length).toBeLessThanOrEqual(140);
   stack.gemini.scripts.dimensions = answerWith('Aa', 'Bb');
   await expect(proposeDimensions(stack.endo, 'Focus')).rejects.toMatchObject({ code: 'ai_failed' });
+});
+
+test('Qualities that are also first names go out readable, and one taken for a name says so', async () => {
+  for (const name of ['Patience', 'Courage', 'Hope', 'Joy', 'Grace', 'Self-Compassion']) {
+    await proposeDimensions(stack.endo, name);
+    expect(stack.gemini.requests.at(-1).data.name).toBe(name);
+  }
+  await expect(proposeDimensions(stack.endo, 'Priyanka')).rejects.toThrow('looks like a name');
 });

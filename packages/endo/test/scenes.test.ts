@@ -1,9 +1,9 @@
+import { findFingerprint, fingerprintOf } from '@growth-journal/contract';
 import { addCheckIn, archiveCard, deleteMoment, editMoment, settlePlan, tryCard } from '@growth-journal/journal';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { checkInsByWeek, findScenes, listScenes, needsSmallerStep, resistanceAround } from '../src';
 import { totalTokens } from '../src/budget';
-import { followPointer, pointAt } from '../src/scenes/quotePointers';
 import { chooseMoments, SCENES_TOKEN_BUDGET } from '../src/scenes/selection';
 import { blocked, cutOff, useStack } from './support/stack';
 
@@ -116,7 +116,8 @@ describe('living with a card', () => {
   test('a known loop gains evidence and keeps its status and edits, whether or not the model knows it', async () => {
     const [{ card }] = await search({ sources: [0, 1, 2] });
     await tryCard(stack.journal, card.id, 'My own plan');
-    await search({ sources: [1, 2, 3], title: 'Other words' });
+    await search({ sources: [1, 2, 3], title: 'Other words', quotes: { 1: 'then fumed' } });
+    expect((await scenes())[0].sources[1].quote).toContain('Priyanka');
     await archiveCard(stack.journal, card.id);
     expect(await search({ sources: [9], title: 'Yet others', known: true })).toMatchObject([
       { card: { title: WORDING.title, newPath: 'My own plan', status: 'archived' }, sources: { length: 5 } },
@@ -143,7 +144,7 @@ describe('living with a card', () => {
       await addCheckIn(stack.journal, card.id, outcome);
       offers.push(needsSmallerStep((await scenes())[0]));
     }
-    await settlePlan(stack.journal, card.id, card.newPath);
+    await settlePlan(stack.journal, card.id, card);
     const [scene] = await scenes();
     expect([...offers, needsSmallerStep(scene)]).toEqual([false, false, false, false, true, false]);
     expect(checkInsByWeek(scene.checkIns, '2027-01-20')).toEqual([
@@ -159,7 +160,9 @@ test('a pointer finds its words wherever they move', async () => {
   const words = fc.string({ unit: 'grapheme' });
   await fc.assert(
     fc.property(words, words.filter(Boolean), words, (before, quote, after) => {
-      expect(followPointer(before + quote + after, pointAt('id', quote))).toBe(quote);
+      expect(findFingerprint(before + quote + after, { length: quote.length, fingerprint: fingerprintOf(quote) })).toBe(
+        quote,
+      );
     }),
     { seed: 1 },
   );

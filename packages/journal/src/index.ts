@@ -1,4 +1,3 @@
-export * from './drafts';
 export * from './export';
 export * from './moments';
 export * from './qualities';
@@ -9,3 +8,4 @@ export * from './scenes';
 export * from './store';
 export * from './wordRules';
 export * from './support';
+export * from './echoes';

@@ -1,23 +1,32 @@
-import { instantAt, type CheckIn, type SceneCard } from '@growth-journal/contract';
-import { keepDraft } from './drafts';
-import { getRecord, listChildren, type Journal, type NewRecord, type Transaction } from './store';
+import { evidenceIds, instantAt, type CheckIn, type SceneCard } from '@growth-journal/contract';
+import { echoesIn } from './echoes';
+import { getRecord, keepDraft, listChildren, type Journal, type Transaction } from './store';
 
 export type CardWording = Partial<Pick<SceneCard, 'title' | 'mentalLoop' | 'newPath' | 'steps' | 'dimensionId'>>;
 
-function changeCard(
-  journal: Journal,
+type CardPatch = (card: SceneCard, now: string) => Partial<SceneCard>;
+
+/** `drawnFrom` are moments beyond the card's evidence that its new wording may echo. */
+async function patchCard(
+  tx: Transaction,
   id: string,
-  patch: (card: SceneCard, now: string) => Partial<SceneCard>,
+  patch: CardPatch,
+  drawnFrom: readonly string[] = [],
 ): Promise<void> {
-  return journal.write(async (tx) =>
-    tx.edit([await tx.require('sceneCard', id)], (card) => patch(card, instantAt(tx.nowMs))),
-  );
+  const card = await tx.require('sceneCard', id);
+  const changes = patch(card, instantAt(tx.nowMs));
+  const echoes = await echoesIn(tx, { ...card, ...changes }, [...evidenceIds(card), ...drawnFrom]);
+  await tx.edit([card], { ...changes, echoes });
+}
+
+function changeCard(journal: Journal, id: string, patch: CardPatch): Promise<void> {
+  return journal.write((tx) => patchCard(tx, id, patch));
 }
 
 export function editCard(journal: Journal, id: string, wording: CardWording): Promise<void> {
   return journal.write(async (tx) => {
-    await tx.edit([await tx.require('sceneCard', id)], wording);
-    await keepDraft(tx, `card:${id}`, null);
+    await patchCard(tx, id, () => wording);
+    await keepDraft(tx, `about:${id}`, null);
   });
 }
 
@@ -32,8 +41,12 @@ export function tryCard(journal: Journal, id: string, newPath: string): Promise<
 }
 
 /** Settles an offer to make the step smaller, with the new plan or the old. The run of old loops starts afresh. */
-export function settlePlan(journal: Journal, id: string, newPath: string): Promise<void> {
-  return changeCard(journal, id, (_card, now) => ({ newPath, planSettledAt: now }));
+export function settlePlan(
+  journal: Journal,
+  id: string,
+  { newPath, drawnFrom }: { newPath: string; drawnFrom?: string[] },
+): Promise<void> {
+  return journal.write((tx) => patchCard(tx, id, (_card, now) => ({ newPath, planSettledAt: now }), drawnFrom));
 }
 
 /** A `notMeReason`, even an empty one, tells later searches that the card was wrong. */
@@ -52,15 +65,14 @@ export function deleteCard(journal: Journal, id: string): Promise<void> {
 }
 
 /** Null if the card has been deleted meanwhile. */
-export async function createCheckIn(tx: Transaction, fields: NewRecord<'checkIn'>): Promise<CheckIn | null> {
-  return (await getRecord(tx, 'sceneCard', fields.sceneCardId)) && tx.create('checkIn', fields);
-}
-
 export function addCheckIn(
   journal: Journal,
   sceneCardId: string,
   outcome: CheckIn['outcome'],
 ): Promise<CheckIn | null> {
   const utcOffset = journal.device.utcOffset(journal.device.now());
-  return journal.write((tx) => createCheckIn(tx, { sceneCardId, outcome, utcOffset }));
+  return journal.write(
+    async (tx) =>
+      (await getRecord(tx, 'sceneCard', sceneCardId)) && tx.create('checkIn', { sceneCardId, outcome, utcOffset }),
+  );
 }

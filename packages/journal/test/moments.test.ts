@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import {
   carryIntoReflect,
+  countDrafts,
   countMoments,
+  listChildren,
   deleteMoment,
   editMoment,
   getRecord,
@@ -102,4 +104,25 @@ test('carrying a capture into Reflect keeps the draft that was waiting, and its 
   await keepDraft(journal, 'reflect', { text: 'Earlier', keptFromEndo: true });
   await carryIntoReflect(journal, { text: 'Later', dimensionId: voice, keptFromEndo: false });
   expect(await readDraft(journal, 'reflect')).toMatchObject({ text: 'Earlier\n\nLater', keptFromEndo: true });
+});
+
+test('a draft counts until its record is deleted', async () => {
+  const { journal, write } = await freshJournal();
+  const { id } = await write('A moment');
+  await keepDraft(journal, `about:${id}`, { resistance: 2 });
+  await keepDraft(journal, 'capture', { text: ' ' });
+  expect(await countDrafts(journal)).toBe(1);
+  await deleteMoment(journal, id);
+  expect(await countDrafts(journal)).toBe(0);
+});
+
+test('a check-in left in a draft is recorded only for a card being tried', async () => {
+  const { journal, qualityId, write } = await freshJournal();
+  for (const status of ['trying', 'archived']) {
+    const { id } = await journal.write((tx) =>
+      tx.create('sceneCard', { qualityId, title: 't', mentalLoop: 'l', newPath: 'p', status }),
+    );
+    await write('A moment', { checkIn: { sceneCardId: id, outcome: 'newPath' } });
+    expect(await listChildren(journal, 'checkIn', id)).toHaveLength(status === 'trying' ? 1 : 0);
+  }
 });

@@ -1,6 +1,7 @@
 import type { CoachMessage } from '@growth-journal/contract';
 import { addMessage, answerMessage, warmUp } from '@growth-journal/endo';
-import { useEffect } from 'react';
+import { RuleError } from '@growth-journal/journal';
+import { useEffect, useRef } from 'react';
 import type { Task } from '@/stores';
 import { useAccount } from './useAccount';
 import { useEndoTask } from './useEndoTask';
@@ -26,11 +27,14 @@ export function useCoach(qualityId: string): Coach {
       report({ messageId: message.id, lookingBack: false });
       return answerMessage(endo, message, () => report({ messageId: message.id, lookingBack: true }));
     });
-  return {
-    task,
-    send: async (message) => answer(await addMessage(journal, { qualityId, ...message })),
-    retry: answer,
+  const storing = useRef(false);
+  const send: Coach['send'] = async (message) => {
+    if (storing.current || task?.status === 'running')
+      throw new RuleError('Endo is still answering your last message.');
+    storing.current = true;
+    answer(await addMessage(journal, { qualityId, ...message }).finally(() => (storing.current = false)));
   };
+  return { task, send, retry: answer };
 }
 
 export function useWarmEndo(qualityId: string): void {

@@ -29,15 +29,15 @@ export async function openAccount(user: User, remote: Remote): Promise<Account> 
   const analysis = new AnalysisQueue(endo);
   let open = true;
 
-  // Word rules and "Keep from Endo" arrive with the first sync, so nothing is analysed before it.
+  // Runs after each sync, which may bring word rules and "Keep from Endo" from another device.
   async function steerAnalysis(): Promise<void> {
     const { lastSyncedAt } = await syncSummary(journal);
     if (open) await analysis.setOnline(onlineManager.isOnline() && lastSyncedAt !== null);
   }
 
   async function catchUp(): Promise<void> {
-    if (!onlineManager.isOnline()) return analysis.setOnline(false);
-    await Promise.all([replicator.sync(), steerAnalysis()]);
+    if (!onlineManager.isOnline()) void analysis.setOnline(false);
+    await replicator.sync();
     if (open && (await queryClient.fetchQuery(serverInfoQuery(remote))).ai === 'gemini')
       await retireDemoOutput(journal);
   }

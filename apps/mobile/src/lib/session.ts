@@ -53,8 +53,12 @@ async function leave(journal: 'keep' | 'erase', notice: string | null): Promise<
   useSession.setState({ phase: 'opening', account: null, notice });
   resetEndoStores();
   forgetOfferedFile(EXPORT_FILE);
-  await account.close();
-  if (journal === 'erase') await eraseJournal(account.user.id);
+  try {
+    await account.close();
+    if (journal === 'erase') await eraseJournal(account.user.id);
+  } catch {
+    useSession.setState({ notice: 'You are signed out, but this device could not clear its copy of your journal.' });
+  }
   await remember(null);
   queryClient.clear();
   await enter();
@@ -91,7 +95,8 @@ export async function signIn(remote: Remote, { google }: ServerInfo): Promise<vo
 
 /** Clears this device's copy. Offline, the server's session is left to expire. */
 export async function signOut(remote: Remote): Promise<void> {
-  await remote.signOut().catch(() => undefined);
+  // Not awaited: while it hung, the person could write something that leaving would then erase.
+  remote.signOut().catch(() => undefined);
   await leave('erase', null);
 }
 

@@ -44,11 +44,13 @@ export async function analyse(
     const { results } = await generate(job, request);
     return request.items.flatMap(({ alias }) => {
       const result = results.find((candidate) => candidate.alias === alias);
-      return result ? { ...result, tags: tidyTags(result.tags).slice(0, LIMITS.aiTagsPerMoment) } : [];
+      return result
+        ? { ...result, tags: tidyTags(result.tags.map((tag) => tag.toLowerCase())).slice(0, LIMITS.aiTagsPerMoment) }
+        : [];
     });
   } catch (error) {
     if (!isBlocked(error)) throw error;
-    if (request.items.length === 1) return [];
+    if (request.items.length === 1) return request.items.map(({ alias }) => ({ alias, blocked: true }));
     // Gemini does not say which entry it blocked, and the rest of the batch should not fail with it.
     return (await Promise.all(request.items.map((item) => analyse(generate, { ...request, items: [item] })))).flat();
   }

@@ -1,4 +1,4 @@
-import { findQuote, type patternsRoute, type ReplyOf, type RequestOf } from '@growth-journal/contract';
+import { findQuote, quotesIn, type patternsRoute, type ReplyOf, type RequestOf } from '@growth-journal/contract';
 import { z } from 'zod';
 import type { Generate } from './gemini';
 import { DATA_RULES } from './promptParts';
@@ -33,11 +33,13 @@ export async function readPatterns(
 ): Promise<ReplyOf<typeof patternsRoute>> {
   const { repeated, avoided, shifts } = await generate(job, request);
   const { earlier, later } = request;
+  const all = [...earlier, ...later];
+  const quotesTruly = (prose: string): boolean => quotesIn(prose).every((quote) => standsIn(all, quote, 1));
   return {
-    repeated: [...new Set(repeated)]
-      .slice(0, MOST.repeated)
-      .filter((words) => standsIn([...earlier, ...later], words, 2)),
-    avoided: avoided.slice(0, MOST.avoided),
-    shifts: shifts.slice(0, MOST.shifts).filter(({ from, to }) => standsIn(earlier, from, 1) && standsIn(later, to, 1)),
+    repeated: [...new Set(repeated)].slice(0, MOST.repeated).filter((words) => standsIn(all, words, 2)),
+    avoided: avoided.slice(0, MOST.avoided).filter(quotesTruly),
+    shifts: shifts
+      .slice(0, MOST.shifts)
+      .filter(({ from, to, note }) => standsIn(earlier, from, 1) && standsIn(later, to, 1) && quotesTruly(note)),
   };
 }

@@ -3,7 +3,7 @@ import { stampAfter, type SyncRecord } from '@growth-journal/contract';
 /** Each future stamp that a record arrived with, and the stamp that it was given. */
 export type Corrections = Record<string, string>;
 
-const STAMP_FIELDS = ['updatedAt', 'deletedAt', 'analysedAt', 'evidenceAt'] as const;
+const STAMP_FIELDS = ['updatedAt', 'deletedAt', 'keptAt', 'analysedAt', 'evidenceAt'] as const;
 type Stamps = Partial<Record<(typeof STAMP_FIELDS)[number], string | null>>;
 
 /** A device knows the server's time only to within a request's delay. */

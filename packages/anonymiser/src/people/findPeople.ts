@@ -54,3 +54,14 @@ export function findPeople(uses: readonly Use[], isKnown: IsKnown): People {
   const fresh = new Set([...people.sure].map(({ word }) => word.key).filter((key) => !isKnown(key)));
   return fresh.size === 0 ? people : weigh(uses, (key) => fresh.has(key) || isKnown(key));
 }
+
+const LONGEST_TAG_WORDS = 4;
+
+/** Words that may be names where the neighbours cannot tell: "Hope matters to you", or the tag "avoiding mark". */
+export function doubtfulNames(uses: readonly Use[], wasHidden: IsKnown): Use[] {
+  return uses.filter(({ word, wordClass }) =>
+    word.shape === 'lower'
+      ? uses.length <= LONGEST_TAG_WORDS && wasHidden(word.key)
+      : wasHidden(word.key) || wordClass === 'oftenName' || wordClass === 'sometimesName',
+  );
+}

@@ -5,7 +5,7 @@ import { aiMomentSchema, aliasSchema, outgoingText, type AiRoute } from './share
 
 export const MOST_KNOWN_TAGS = 40;
 
-export const analysisResultSchema = z.object({
+const analysisResultSchema = z.object({
   alias: aliasSchema,
   sentiment: sentimentSchema,
   score: z.number().min(-1).max(1),
@@ -23,5 +23,5 @@ export const analyseRoute = {
     /** Tags already in the journal, for the model to reuse. */
     knownTags: z.array(outgoingText(LIMITS.tag)).max(MOST_KNOWN_TAGS).default([]),
   }),
-  reply: z.array(analysisResultSchema),
+  reply: z.array(z.union([analysisResultSchema, z.object({ alias: aliasSchema, blocked: z.literal(true) })])),
 } satisfies AiRoute;

@@ -38,7 +38,7 @@ const overviewSchema = z.object({
     .max(COACH.mostPaths),
 });
 
-export const journalSearchSchema = z.object({
+const journalSearchSchema = z.object({
   terms: z.array(z.string()).max(COACH.mostSearchTerms),
   from: daySchema.nullable(),
   to: daySchema.nullable(),

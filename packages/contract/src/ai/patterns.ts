@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { aiMomentSchema, aiQualitySchema, type AiRoute } from './shared';
 
-export const MOST_MOMENTS_PER_HALF = 600;
+const MOST_MOMENTS_PER_HALF = 600;
 
 const halfSchema = z.array(aiMomentSchema.pick({ text: true, date: true })).max(MOST_MOMENTS_PER_HALF);
 

@@ -45,10 +45,30 @@ export function findQuote(text: string, quote: string): [start: number, end: num
   return null;
 }
 
-const QUOTATION =
-  /"[^"\n]+"|“[^“”\n]+”|„[^„“\n]+“|«[^«»\n]+»|「[^「」\n]+」|(?<![\p{L}\p{N}])['‘](?:[^'‘’\n]|(?<=\p{L})['’](?=\p{L}))+['’](?![\p{L}\p{N}])/gu;
+const MARK_PAIRS = ['""', '“”', '„“', '””', '«»', '»«', '「」'];
+/** Single marks are also apostrophes, so they count only at a word's edge, and not in "the '90s". */
+const SINGLE_QUOTED = /(?<![\p{L}\p{N}])['‘](?!\d)(?:[^'‘’\n]|(?<=\p{L})['’](?=\p{L}))+['’](?![\p{L}\p{N}])/u;
+const QUOTATION = new RegExp(
+  [...MARK_PAIRS.map(([open, close]) => `${open}[^${open}${close}]+${close}`), SINGLE_QUOTED.source].join('|'),
+  'gu',
+);
+
+/** What stands between the marks of each quotation. */
+export function quotesIn(prose: string): string[] {
+  return (prose.match(QUOTATION) ?? []).map((quotation) => quotation.slice(1, -1));
+}
+
+/** For wording that paraphrases, and so must not look like the person's exact words. */
+export function unquoted(prose: string): string {
+  return replaceQuotations(prose, (words) => words).trim();
+}
 
 /** Rewrites each quotation in prose. `words` is what stands between the marks. */
-export function replaceQuotations(prose: string, rewrite: (words: string, quotation: string) => string): string {
-  return prose.replace(QUOTATION, (quotation) => rewrite(quotation.slice(1, -1), quotation));
+export function replaceQuotations(
+  prose: string,
+  rewrite: (words: string, quotation: string, end: number) => string,
+): string {
+  return prose.replace(QUOTATION, (quotation, at: number) =>
+    rewrite(quotation.slice(1, -1), quotation, at + quotation.length),
+  );
 }

@@ -16,7 +16,7 @@ import {
 
 export const SCENES = { mostMoments: 2000, mostKnownCards: 60, fewestSources: 3, mostNewCards: 3 } as const;
 
-export const foundCardSchema = z.object({
+const foundCardSchema = z.object({
   title: z.string(),
   mentalLoop: z.string(),
   newPath: z.string(),
@@ -67,13 +67,13 @@ export const smallerStepRoute = {
 } satisfies AiRoute;
 
 interface Loop {
-  title?: string;
+  title: string;
   sources: readonly string[];
 }
 
 /** Two cards are twins if they share a title, or more than half of the smaller one's sources. */
 export function isSameLoop(one: Loop, other: Loop): boolean {
-  if (one.title && other.title && foldText(one.title) === foldText(other.title)) return true;
+  if (foldText(one.title) === foldText(other.title)) return true;
   const shared = one.sources.filter((source) => other.sources.includes(source)).length;
   return shared >= 2 && shared > Math.min(one.sources.length, other.sources.length) / 2;
 }

@@ -49,14 +49,11 @@ export const aiQualitySchema = outgoingText(LIMITS.name.max);
 /** Two devices that each add Dimensions offline can take a Quality past its limit. */
 export const MOST_DIMENSIONS_SENT = 8 * LIMITS.dimensionsPerQuality;
 
-/** A Scene Card's wording. The device leaves it out when it may hold words that Endo must not see. */
-export const aiCardSchema = z
-  .object({
-    title: outgoingText(LIMITS.cardTitle),
-    mentalLoop: outgoingText(LIMITS.cardText),
-    newPath: outgoingText(LIMITS.cardText),
-  })
-  .partial();
+export const aiCardSchema = z.object({
+  title: outgoingText(LIMITS.cardTitle),
+  mentalLoop: outgoingText(LIMITS.cardText),
+  newPath: outgoingText(LIMITS.cardText),
+});
 
 export type RequestOf<Route extends AiRoute> = z.output<Route['request']>;
 export type ReplyOf<Route extends AiRoute> = z.output<Route['reply']>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { boundedText } from '../text';
+import { instantSchema } from '../time';
 import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
 
 export const coachMessageSchema = envelopeSchema.extend({
@@ -15,6 +16,8 @@ export const coachMessageSchema = envelopeSchema.extend({
   status: z.enum(['sent', 'pending', 'failed']).default('sent'),
   /** The Scene Card that this message set out to talk through. */
   sceneCardId: idSchema.nullable().default(null),
+  /** On a reply: when the journal was read for it. */
+  askedAt: instantSchema.nullable().default(null),
   risk: z.boolean().default(false),
   demo: demoFlagSchema,
 });

@@ -10,7 +10,7 @@ export type MomentType = z.infer<typeof momentTypeSchema>;
 export const sentimentSchema = z.enum(['positive', 'neutral', 'negative']);
 export type Sentiment = z.infer<typeof sentimentSchema>;
 
-export const tagSchema = boundedText('A tag', 1, LIMITS.tag);
+const tagSchema = boundedText('A tag', 1, LIMITS.tag);
 
 const RESISTANCE_RULE = `Resistance is a whole number from ${LIMITS.resistance.min} to ${LIMITS.resistance.max}.`;
 export const resistanceSchema = z
@@ -25,10 +25,18 @@ export const analysisSchema = z.object({
   aiTags: z.array(tagSchema).max(LIMITS.aiTagsPerMoment).default([]),
   analysisState: z.enum(['pending', 'done', 'failed', 'skipped']).default('pending'),
   risk: z.boolean().default(false),
+  /** Gemini refused to read the text. */
+  blocked: z.boolean().default(false),
   demo: demoFlagSchema,
   analysedAt: instantSchema.nullable().default(null),
 });
 export type Analysis = z.infer<typeof analysisSchema>;
+
+/** It merges on `keptAt`, so that an edit on another device cannot undo it. */
+export const keepingSchema = z.object({
+  keptFromEndo: z.boolean().default(false),
+  keptAt: instantSchema.nullable().default(null),
+});
 
 export const momentSchema = envelopeSchema
   .extend({
@@ -41,7 +49,7 @@ export const momentSchema = envelopeSchema
     tags: z.array(tagSchema).max(LIMITS.tagsPerMoment, `Use at most ${LIMITS.tagsPerMoment} tags.`).default([]),
     occurredAt: instantSchema,
     utcOffset: utcOffsetSchema,
-    keptFromEndo: z.boolean().default(false),
+    ...keepingSchema.shape,
     ...analysisSchema.shape,
   })
   .refine(({ kind, text }) => kind === 'reflect' || lengthOf(text) <= LIMITS.quickText, {
@@ -49,3 +57,8 @@ export const momentSchema = envelopeSchema
     error: `A quick capture can be at most ${LIMITS.quickText} characters.`,
   });
 export type Moment = z.infer<typeof momentSchema>;
+
+/** Stays out of every AI request. One text that Gemini refuses would otherwise spoil each request that holds it. */
+export function isWithheld({ keptFromEndo, blocked }: Moment): boolean {
+  return keptFromEndo || blocked;
+}

@@ -4,12 +4,12 @@ import { boundedText } from '../text';
 import { instantSchema, utcOffsetSchema } from '../time';
 import { demoFlagSchema, envelopeSchema, idSchema } from './envelope';
 
+/** A few words that a card's wording shares with a moment. */
+const echoSchema = z.object({ momentId: idSchema, fingerprint: z.string().max(64) });
+export type Echo = z.infer<typeof echoSchema>;
+
 /** Points at words inside a moment without copying them: they are found again by length and fingerprint. */
-export const quotePointerSchema = z.object({
-  momentId: idSchema,
-  length: z.int().min(1),
-  fingerprint: z.string().max(64),
-});
+const quotePointerSchema = echoSchema.extend({ length: z.int().min(1) });
 export type QuotePointer = z.infer<typeof quotePointerSchema>;
 
 /** What a machine adds to a card. It merges on `evidenceAt`. */
@@ -37,6 +37,7 @@ export const sceneCardSchema = envelopeSchema.extend({
   mentalLoop: boundedText('The Mental Loop', 1, LIMITS.cardText),
   newPath: boundedText('The New Path', 1, LIMITS.cardText),
   steps: loopStepsSchema.nullable().default(null),
+  echoes: z.array(echoSchema).max(LIMITS.cardEvidence).default([]),
   status: z.enum(['new', 'trying', 'archived']).default('new'),
   tryingSince: instantSchema.nullable().default(null),
   /** When the person last answered an offer to make the step smaller. */
@@ -56,3 +57,7 @@ export const checkInSchema = envelopeSchema.extend({
   utcOffset: utcOffsetSchema,
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
+
+export function evidenceIds(card: Pick<Evidence, 'betterMomentIds' | 'sourceMomentIds'>): string[] {
+  return [...card.betterMomentIds, ...card.sourceMomentIds];
+}

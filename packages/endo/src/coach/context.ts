@@ -1,6 +1,7 @@
 import type { Exchange } from '@growth-journal/anonymiser';
 import {
   COACH,
+  evidenceIds,
   LIMITS,
   replaceCitations,
   type CoachMessage,
@@ -14,13 +15,13 @@ import {
   dimensionStandings,
   getRecord,
   journalSpan,
+  latestWithdrawal,
   listChildren,
   listMoments,
   type Journal,
 } from '@growth-journal/journal';
 import type { Endo } from '../endo';
-import { outgoingDimension, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
-import { evidenceIds, outgoingCard } from '../privacy/outgoingCard';
+import { outgoingDimension, outgoingCard, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
 import { oldLoopsInARow, tally } from '../scenes/progress';
 
 type Request = Hidden<RequestOf<typeof coachRoute>>;
@@ -47,7 +48,7 @@ async function overviewOf(journal: Journal, exchange: Exchange, qualityId: strin
       strength,
       needsAttention: attention,
     })),
-    commonTags: tags.map((tag) => exchange.hide(tag).text),
+    commonTags: tags.map((tag) => exchange.hideWarily(tag).text),
     pathsBeingTried: await Promise.all(
       trying.slice(0, COACH.mostPaths).map(async (card) => {
         const checkIns = await listChildren(journal, 'checkIn', card.id);
@@ -59,9 +60,17 @@ async function overviewOf(journal: Journal, exchange: Exchange, qualityId: strin
   };
 }
 
-/** The thread up to `message`, oldest first. A reply goes out again only while all that it cites still stands. */
+/**
+ * The thread up to `message`, oldest first. A reply can retell a moment without citing it, so it goes out again only
+ * if no moment has been withdrawn since, and none that it cites has changed.
+ */
 async function historyOf(journal: Journal, message: CoachMessage): Promise<CoachMessage[]> {
-  const earlier = (await listChildren(journal, 'coachMessage', message.qualityId, HISTORY_READ))
+  const [thread, withdrawnAt] = await Promise.all([
+    listChildren(journal, 'coachMessage', message.qualityId, HISTORY_READ),
+    latestWithdrawal(journal),
+  ]);
+  const earlier = thread
+    .filter(({ role, askedAt, createdAt }) => role === 'user' || (askedAt ?? createdAt) > withdrawnAt)
     .filter(({ createdAt, status }) => createdAt < message.createdAt && status === 'sent')
     .slice(0, LIMITS.coachHistory - 1)
     .reverse();
@@ -110,7 +119,10 @@ export async function prepareCoach(
         }
       : undefined,
     moments: moments.map((moment) => outgoingMoment(exchange, moment)),
-    messages: history.map(({ role, text }) => ({ role, text: exchange.hide(text).text })),
+    messages: history.map(({ role, text }) => ({
+      role,
+      text: (role === 'user' ? exchange.hide(text) : exchange.hideWarily(text)).text,
+    })),
   };
   return { request, exchange };
 }

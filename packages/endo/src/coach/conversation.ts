@@ -3,6 +3,7 @@ import {
   boundedText,
   citation,
   coachRoute,
+  instantAt,
   LIMITS,
   replaceCitations,
   shorten,
@@ -86,6 +87,7 @@ export async function answerMessage(
 ): Promise<number | undefined> {
   const { journal } = endo;
   const { id, qualityId } = message;
+  const askedAt = instantAt(journal.stampNow());
   try {
     const { request, exchange } = await prepareCoach(endo, message);
     let { moments } = request;
@@ -98,7 +100,7 @@ export async function answerMessage(
       moments = found.map((moment) => outgoingMoment(exchange, moment));
       ({ reply, demo } = await endo.ask(coachRoute, { ...request, moments, lookBackTicket: ticket }));
     }
-    const answer = { ...restored(reply, exchange, moments), risk: reply.risk, demo };
+    const answer = { ...restored(reply, exchange, moments), risk: reply.risk, demo, askedAt };
     await journal.write(async (tx) => {
       if (!(await setStatus(tx, id, 'sent'))) return;
       // An id made from the message's means that a retry, even on another device, cannot leave two replies.

@@ -1,12 +1,20 @@
 import type { Exchange, Hiding } from '@growth-journal/anonymiser';
-import type { AiMoment, Dimension, Hidden, HiddenText, Moment } from '@growth-journal/contract';
+import {
+  isWithheld,
+  type AiMoment,
+  type Dimension,
+  type Hidden,
+  type HiddenText,
+  type Moment,
+  type SceneCard,
+} from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
-import { allTags, getRecord, getRecords, RuleError, type Reader } from '@growth-journal/journal';
+import { allTags, getRecord, getRecords, RuleError, withoutEchoes, type Reader } from '@growth-journal/journal';
 
 /** Reads moments for sending: oldest first, and none that is deleted or kept from Endo. */
 export async function sendableMoments(db: Reader, ids: readonly string[]): Promise<Moment[]> {
   const moments = await getRecords(db, 'moment', ids);
-  return moments.filter(({ keptFromEndo }) => !keptFromEndo).sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
+  return moments.filter((moment) => !isWithheld(moment)).sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
 }
 
 export function outgoingMoment(
@@ -21,7 +29,7 @@ export function outgoingMoment(
     dimensionAlias: exchange.alias(moment.dimensionId),
     momentType: moment.momentType ?? undefined,
     resistance: moment.resistance ?? undefined,
-    tags: tags.length > 0 ? tags.map((tag) => exchange.hide(tag).text) : undefined,
+    tags: tags.length > 0 ? tags.map((tag) => exchange.hideWarily(tag).text) : undefined,
     text: hiding.text,
   };
 }
@@ -37,4 +45,19 @@ export async function outgoingQuality(db: Reader, exchange: Exchange, qualityId:
   const quality = await getRecord(db, 'quality', qualityId);
   if (!quality) throw new RuleError('That Quality has been deleted.');
   return exchange.hide(quality.name).text;
+}
+
+/** A card's wording, less whatever echoes a moment that has since been kept from Endo or deleted. */
+export async function outgoingCard(
+  db: Reader,
+  exchange: Exchange,
+  card: SceneCard,
+): Promise<Record<'title' | 'mentalLoop' | 'newPath', HiddenText>> {
+  const sendable = await sendableMoments(
+    db,
+    card.echoes.map(({ momentId }) => momentId),
+  );
+  const withdrawn = card.echoes.filter(({ momentId }) => !sendable.some(({ id }) => id === momentId));
+  const send = (wording: string): HiddenText => exchange.hideWarily(withoutEchoes(wording, withdrawn)).text;
+  return { title: send(card.title), mentalLoop: send(card.mentalLoop), newPath: send(card.newPath) };
 }

@@ -1,4 +1,6 @@
 import { wordsOf } from '@growth-journal/anonymiser';
+import type { Moment } from '@growth-journal/contract';
+import { allTags } from '@growth-journal/journal';
 import type { Endo } from '../endo';
 
 /** A stretch of outgoing text. Put together, the pieces are exactly what is sent. */
@@ -22,11 +24,11 @@ function visiblePieces(text: string): PreviewPiece[] {
   return [...pieces, { sent: text.slice(at), word: null, hidden: false }];
 }
 
-/** "What Endo sees" of each text. */
-export async function previewOutgoing(endo: Endo, texts: readonly string[]): Promise<PreviewPiece[][]> {
+/** "What Endo sees" of a moment's text, and then of each of its tags. */
+export async function previewOutgoing(endo: Endo, moment: Moment): Promise<PreviewPiece[][]> {
   const exchange = await endo.beginExchange();
-  return texts.map((text) => {
-    const hiding = exchange.hide(text);
+  return [moment.text, ...allTags(moment)].map((text, index) => {
+    const hiding = index === 0 ? exchange.hide(text) : exchange.hideWarily(text);
     const pieces: PreviewPiece[] = [];
     let at = 0;
     for (const { start, end, hiddenStart, hiddenEnd } of hiding.spans) {

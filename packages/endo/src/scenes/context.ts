@@ -1,10 +1,16 @@
 import type { Exchange, Hiding } from '@growth-journal/anonymiser';
-import { SCENES, type Hidden, type Moment, type RequestOf, type scenesRoute } from '@growth-journal/contract';
+import {
+  evidenceIds,
+  SCENES,
+  type Hidden,
+  type Moment,
+  type RequestOf,
+  type scenesRoute,
+} from '@growth-journal/contract';
 import { listChildren, listDimensions, momentOutlines } from '@growth-journal/journal';
 import type { Endo } from '../endo';
 import { breathe, mapInSlices } from '../pacing';
-import { outgoingDimension, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
-import { evidenceIds, outgoingCard } from '../privacy/outgoingCard';
+import { outgoingDimension, outgoingCard, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
 import { chooseMoments } from './selection';
 
 export interface ScenesContext {

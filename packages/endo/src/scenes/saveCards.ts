@@ -1,5 +1,7 @@
 import { originalRange } from '@growth-journal/anonymiser';
 import {
+  evidenceIds,
+  fingerprintOf,
   instantAt,
   isSameLoop,
   LIMITS,
@@ -11,9 +13,9 @@ import {
   type FoundCard,
   type SceneCard,
 } from '@growth-journal/contract';
-import { listChildren, listDimensions, type Transaction } from '@growth-journal/journal';
+import { echoesIn, listChildren, listDimensions, type Transaction } from '@growth-journal/journal';
 import type { ScenesContext } from './context';
-import { pointAt } from './quotePointers';
+import { viewScene, type SceneView } from './views';
 
 type Found = Omit<Evidence, 'evidenceAt'>;
 
@@ -30,17 +32,23 @@ function evidenceOf(card: FoundCard, { sent }: ScenesContext): Found {
   const quotes = card.quotes.flatMap(({ alias, start, end }) => {
     const source = sent.get(alias);
     const quote = source?.moment.text.slice(...originalRange(source.hiding, start, end));
-    return source && quote ? pointAt(source.moment.id, quote) : [];
+    return source && quote
+      ? { momentId: source.moment.id, length: quote.length, fingerprint: fingerprintOf(quote) }
+      : [];
   });
   return { sourceMomentIds: idsOf(card.sourceAliases), betterMomentIds: idsOf(card.betterAliases), quotes };
 }
 
-function combined(known: Evidence, found: Found): Found {
+/** A quote that still stands in its moment is kept; one that was edited away gives way to the new one. */
+function combined({ card: known, sources, better: betterSeen }: SceneView, found: Found): Found {
+  const standing = known.quotes.filter(({ momentId }) =>
+    [...sources, ...betterSeen].some(({ moment }) => moment.id === momentId),
+  );
   const latest = (ids: string[]): string[] => [...new Set(ids)].slice(-LIMITS.cardEvidence);
   const sourceMomentIds = latest([...known.sourceMomentIds, ...found.sourceMomentIds]);
   const better = [...known.betterMomentIds, ...found.betterMomentIds];
   const betterMomentIds = latest(better.filter((id) => !sourceMomentIds.includes(id)));
-  const quotes = new Map([...known.quotes, ...found.quotes].map((quote) => [quote.momentId, quote]));
+  const quotes = new Map([...known.quotes, ...found.quotes, ...standing].map((quote) => [quote.momentId, quote]));
   return {
     sourceMomentIds,
     betterMomentIds,
@@ -62,8 +70,6 @@ function wordingOf(
   };
 }
 
-const sizeOf = (evidence: Found): number => evidence.sourceMomentIds.length + evidence.betterMomentIds.length;
-
 /** A known loop gains the evidence and keeps all else; the rest become new cards. */
 export async function saveCards(
   tx: Transaction,
@@ -84,9 +90,9 @@ export async function saveCards(
           isSameLoop({ title, sources: sourceMomentIds }, { title: wording.title, sources: found.sourceMomentIds }),
         );
     if (known) {
-      const evidence = combined(known, found);
+      const evidence = combined(await viewScene(tx, known), found);
       await tx.annotate([known], { ...evidence, evidenceAt: stampAfter(known.evidenceAt, tx.nowMs) });
-      if (known.status !== 'archived' && sizeOf(evidence) > sizeOf(known)) saved.strengthened++;
+      if (known.status !== 'archived' && evidenceIds(evidence).length > evidenceIds(known).length) saved.strengthened++;
     } else if (!card.knownAlias && found.sourceMomentIds.length > 0 && saved.added < SCENES.mostNewCards) {
       const dimensionId = dimensions.find(({ id }) => id === context.exchange.idOf(card.dimensionAlias ?? ''))?.id;
       // Lists show the newest first, so a weaker card is dated a hair earlier.
@@ -95,6 +101,7 @@ export async function saveCards(
         qualityId,
         dimensionId,
         ...wording,
+        echoes: await echoesIn(tx, { ...wording, echoes: [] }, evidenceIds(found)),
         ...found,
         evidenceAt: createdAt,
         createdAt,

@@ -7,11 +7,13 @@ const SHARE = { newest: 0.12, cardEvidence: 0.2 };
 const STRETCHES = 12;
 const TYPE_WORTH: Record<MomentType, number> = { setback: 1, habit_slip: 1, trigger: 1, win: 0.3, insight: 0 };
 
+const tagKey = (tag: string): string => tag.toLowerCase();
+
 /** How strongly each tag marks something that recurs and hurts. A tag on nearly everything says little. */
 function tagWorths(outlines: readonly MomentOutline[]): Map<string, number> {
   const tallies = new Map<string, { uses: number; hard: number }>();
   for (const { tags, score } of outlines) {
-    for (const tag of tags) {
+    for (const tag of tags.map(tagKey)) {
       const tally = tallies.get(tag) ?? { uses: 0, hard: 0 };
       tallies.set(tag, { uses: tally.uses + 1, hard: tally.hard + Number((score ?? 0) < 0) });
     }
@@ -35,7 +37,7 @@ export function chooseMoments(
     (momentType ? TYPE_WORTH[momentType] : 0) +
     Math.max(0, (resistance ?? 0) - 5) / 5 +
     ((score ?? 0) < 0 ? 1 - (score ?? 0) / 4 : 0) +
-    Math.max(0, ...tags.map((tag) => byTag.get(tag)!)) -
+    Math.max(0, ...tags.map((tag) => byTag.get(tagKey(tag))!)) -
     // One long entry costs as much as several short ones.
     bytes / 1000;
   return takeWithin(SCENES_TOKEN_BUDGET, [

@@ -1,14 +1,15 @@
-import { LIMITS, MOST_CHECK_INS_SENT, shorten, smallerStepRoute } from '@growth-journal/contract';
+import { evidenceIds, LIMITS, MOST_CHECK_INS_SENT, shorten, smallerStepRoute } from '@growth-journal/contract';
 import { listMoments } from '@growth-journal/journal';
 import type { Endo } from '../endo';
-import { outgoingMoment, sendableMoments } from '../privacy/outgoing';
-import { evidenceIds, outgoingCard } from '../privacy/outgoingCard';
+import { outgoingCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
 import { dayOfCheckIn } from './progress';
 import type { SceneView } from './views';
 
 export interface SmallerStep {
   newPath: string;
   why: string;
+  /** The moments that it was written from. */
+  drawnFrom: string[];
   demo: boolean;
 }
 
@@ -40,5 +41,10 @@ export async function proposeSmallerStep(
     moments: moments.map((moment) => outgoingMoment(exchange, moment)),
   };
   const { reply, demo } = await endo.ask(smallerStepRoute, request, { signal });
-  return { newPath: shorten(exchange.restore(reply.newPath), LIMITS.cardText), why: exchange.restore(reply.why), demo };
+  return {
+    newPath: shorten(exchange.restore(reply.newPath), LIMITS.cardText),
+    why: exchange.restore(reply.why),
+    drawnFrom: moments.map(({ id }) => id),
+    demo,
+  };
 }

@@ -1,8 +1,14 @@
-import type { CheckIn, Day, Dimension, Moment, SceneCard } from '@growth-journal/contract';
+import {
+  evidenceIds,
+  findFingerprint,
+  type CheckIn,
+  type Day,
+  type Dimension,
+  type Moment,
+  type SceneCard,
+} from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
 import { getRecord, getRecords, listChildren, type Reader } from '@growth-journal/journal';
-import { evidenceIds } from '../privacy/outgoingCard';
-import { followPointer } from './quotePointers';
 
 export interface Sighting {
   moment: Moment;
@@ -28,7 +34,7 @@ export async function viewScene(db: Reader, card: SceneCard): Promise<SceneView>
     .sort((a, b) => a.occurredAt.localeCompare(b.occurredAt))
     .flatMap((moment) => {
       const pointer = card.quotes.find(({ momentId }) => momentId === moment.id);
-      const quote = pointer ? followPointer(moment.text, pointer) : null;
+      const quote = pointer ? findFingerprint(moment.text, pointer) : null;
       return pointer && !quote ? [] : { moment, day: dayOfMoment(moment), quote };
     });
   const among = (ids: string[]): Sighting[] => sightings.filter(({ moment }) => ids.includes(moment.id));

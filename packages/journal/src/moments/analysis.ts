@@ -4,19 +4,18 @@ import { NEWEST_FIRST } from '../store/momentIndex';
 import { IN_LIST } from '../store/sql';
 import { selectMoments } from './queries';
 
-export type AnalysisResult = Omit<Analysis, 'analysisState' | 'analysedAt'>;
+export type AnalysisResult = Partial<Omit<Analysis, 'analysisState' | 'analysedAt'>>;
 
 const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
 const NO_ANALYSIS = analysisSchema.parse({});
 
 /** The analysis of a moment that is new, or that starts over. */
-export function freshAnalysis({ text, keptFromEndo }: Pick<Moment, 'text' | 'keptFromEndo'>): Analysis {
-  const skipped = keptFromEndo || lengthOf(text) < LIMITS.shortestAnalysedText;
-  return { ...NO_ANALYSIS, analysisState: skipped ? 'skipped' : 'pending' };
+export function freshAnalysis(text: string): Analysis {
+  return { ...NO_ANALYSIS, analysisState: lengthOf(text) < LIMITS.shortestAnalysedText ? 'skipped' : 'pending' };
 }
 
 export function requeued(moment: Moment, nowMs: number): Analysis {
-  return { ...freshAnalysis(moment), analysedAt: stampAfter(moment.analysedAt, nowMs) };
+  return { ...freshAnalysis(moment.text), analysedAt: stampAfter(moment.analysedAt, nowMs) };
 }
 
 /** Newest first, so that what was just written does not wait behind a backlog. */
@@ -35,7 +34,8 @@ export async function nextAnalysisRetryAt(db: Reader): Promise<number | null> {
 }
 
 export async function analysisBacklog(db: Reader): Promise<{ pending: number; failed: number }> {
-  const count = (state: string): string => `(SELECT count(*) FROM moment_index WHERE state = '${state}') AS ${state}`;
+  const count = (state: string): string =>
+    `(SELECT count(*) FROM moment_index WHERE state = '${state}' AND kept = 0) AS ${state}`;
   const [row] = await db.query<{ pending: number; failed: number }>(`SELECT ${count('pending')}, ${count('failed')}`);
   return row!;
 }
@@ -67,13 +67,14 @@ export function settleAnalyses(
   const sentTexts = new Map(sent.map(({ id, text }) => [id, text]));
   return journal.write(async (tx) => {
     const unchanged = (await getRecords(tx, 'moment', [...sentTexts.keys()])).filter(
-      ({ id, text, analysisState }) => analysisState === 'pending' && text === sentTexts.get(id),
+      ({ id, text, analysisState, keptFromEndo }) =>
+        analysisState === 'pending' && !keptFromEndo && text === sentTexts.get(id),
     );
     await tx.annotate(
       unchanged.filter(({ id }) => results.has(id)),
       ({ id, analysedAt }) => ({
         ...results.get(id),
-        analysisState: 'done' as const,
+        analysisState: results.get(id)!.blocked ? ('skipped' as const) : ('done' as const),
         analysedAt: stampAfter(analysedAt, tx.nowMs),
       }),
     );

@@ -89,12 +89,14 @@ export async function averageResistance(db: Reader, filter: MomentFilter): Promi
   return row!.mean;
 }
 
-/** The texts of those among `ids` that are kept from Endo or deleted. Null stands for one whose text is gone. */
-export async function withdrawnTexts(db: Reader, ids: readonly string[]): Promise<(string | null)[]> {
-  const rows = await db.query<{ text: string | null }>(
-    `SELECT body -> 'text' AS text FROM json_each(?) AS wanted LEFT JOIN records ON records.id = wanted.value
-     WHERE NOT EXISTS (SELECT 1 FROM moment_index WHERE moment_index.id = wanted.value AND kept = 0)`,
-    [JSON.stringify(ids)],
+/** When a moment was last deleted, or kept from Endo; empty if never. */
+export async function latestWithdrawal(db: Reader): Promise<string> {
+  const [row] = await db.query<{ at: string }>(
+    `SELECT max(
+       coalesce((SELECT deleted_at FROM records WHERE deleted_at IS NOT NULL AND +type = 'moment'
+         ORDER BY deleted_at DESC LIMIT 1), ''),
+       coalesce((SELECT max(body ->> 'keptAt') FROM moment_index CROSS JOIN records USING (id) WHERE kept = 1), '')
+     ) AS at`,
   );
-  return rows.map(({ text }) => JSON.parse(text ?? 'null') as string | null);
+  return row!.at;
 }

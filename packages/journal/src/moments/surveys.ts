@@ -54,23 +54,26 @@ const TAG_WINDOW = 300;
 export async function commonTags(db: Reader, filter: MomentFilter, limit: number): Promise<string[]> {
   const { where, params } = whereClause(filter);
   const rows = await db.query<{ tag: string }>(
-    `SELECT value AS tag FROM (SELECT tags FROM moment_index WHERE ${where} ${NEWEST_FIRST} LIMIT ${TAG_WINDOW}),
-     json_each(tags) GROUP BY value ORDER BY count(*) DESC, value LIMIT ?`,
+    `SELECT min(value) AS tag FROM (SELECT tags FROM moment_index WHERE ${where} ${NEWEST_FIRST} LIMIT ${TAG_WINDOW}),
+     json_each(tags) GROUP BY lower(value) ORDER BY count(*) DESC, value LIMIT ?`,
     [...params, limit],
   );
   return rows.map(({ tag }) => tag);
 }
 
-/** Moment texts written or changed since `revision`, oldest change first, with the revision to go on from. */
+/** Moment texts with their tags, written or changed since `revision`, oldest change first, with the revision to go on from. */
 export async function textsChangedSince(
   db: Reader,
   revision: number,
   limit: number,
 ): Promise<{ texts: string[]; revision: number }> {
   const rows = await db.query<{ revision: number; text: string }>(
-    `SELECT revision, body -> 'text' AS text FROM records
+    `SELECT revision, json_array(body -> 'text', body -> 'tags') AS text FROM records
      WHERE revision > ? AND +type = 'moment' AND deleted_at IS NULL ORDER BY revision LIMIT ?`,
     [revision, limit],
   );
-  return { texts: rows.map(({ text }) => JSON.parse(text) as string), revision: rows.at(-1)?.revision ?? revision };
+  return {
+    texts: rows.map(({ text }) => (JSON.parse(text) as [string, string[]]).flat().join('\n')),
+    revision: rows.at(-1)?.revision ?? revision,
+  };
 }

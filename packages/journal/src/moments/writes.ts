@@ -1,7 +1,14 @@
-import { instantAt, lengthOf, LIMITS, tidyTags, type CheckIn, type Moment } from '@growth-journal/contract';
-import { keepDraft, readDraft } from '../drafts';
-import { createCheckIn } from '../scenes';
-import { getRecord, RuleError, type Journal, type Transaction } from '../store';
+import {
+  instantAt,
+  lengthOf,
+  LIMITS,
+  tidyTags,
+  stampAfter,
+  type CheckIn,
+  type Dimension,
+  type Moment,
+} from '@growth-journal/contract';
+import { getRecord, keepDraft, readDraft, RuleError, type Journal, type Transaction } from '../store';
 import { freshAnalysis, requeued } from './analysis';
 
 /** What a person fills in. */
@@ -15,8 +22,10 @@ export interface NewMoment extends MomentFields {
   checkIn?: Pick<CheckIn, 'sceneCardId' | 'outcome'> | null;
 }
 
-async function checkDimension(tx: Transaction, dimensionId: string): Promise<void> {
-  if (!(await getRecord(tx, 'dimension', dimensionId))) throw new RuleError('Choose a Dimension.', 'dimensionId');
+async function checkDimension(tx: Transaction, dimensionId: string): Promise<Dimension> {
+  const dimension = await getRecord(tx, 'dimension', dimensionId);
+  if (!dimension) throw new RuleError('Choose a Dimension.', 'dimensionId');
+  return dimension;
 }
 
 /** Saves the moment and discards its draft, both or neither. */
@@ -24,7 +33,7 @@ export function addMoment(journal: Journal, { checkIn, ...fields }: NewMoment): 
   return journal.write(async (tx) => {
     const saved = fields.id && (await getRecord(tx, 'moment', fields.id));
     if (saved) return saved;
-    await checkDimension(tx, fields.dimensionId);
+    const { qualityId } = await checkDimension(tx, fields.dimensionId);
     const now = journal.device.now();
     const utcOffset = journal.device.utcOffset(now);
     const moment = await tx.create('moment', {
@@ -32,48 +41,59 @@ export function addMoment(journal: Journal, { checkIn, ...fields }: NewMoment): 
       tags: tidyTags(fields.tags ?? []),
       occurredAt: instantAt(now),
       utcOffset,
-      ...freshAnalysis({ text: fields.text, keptFromEndo: fields.keptFromEndo ?? false }),
+      ...freshAnalysis(fields.text),
     });
-    if (checkIn) await createCheckIn(tx, { ...checkIn, momentId: moment.id, utcOffset });
+    // A draft can hold a check-in that its form no longer shows.
+    const card = checkIn && (await getRecord(tx, 'sceneCard', checkIn.sceneCardId));
+    if (checkIn && card?.status === 'trying' && card.qualityId === qualityId) {
+      await tx.create('checkIn', { ...checkIn, momentId: moment.id, utcOffset });
+    }
     await keepDraft(tx, fields.kind === 'quick' ? 'capture' : 'reflect', null);
     return moment;
   });
 }
 
-/** Moves a quick capture that outgrew its line into Reflect's draft, after anything already there. */
-export function carryIntoReflect(journal: Journal, capture: Omit<NewMoment, 'kind'>): Promise<void> {
+/** Moves typed text into Reflect's draft, after anything already there. */
+export function carryIntoReflect(journal: Journal, capture: Partial<NewMoment>): Promise<void> {
   return journal.write(async (tx) => {
     const waiting = await readDraft<Partial<MomentFields>>(tx, 'reflect');
     const text = [waiting?.text?.trim(), capture.text].filter(Boolean).join('\n\n');
     const keptFromEndo = Boolean(waiting?.keptFromEndo || capture.keptFromEndo);
     await keepDraft(tx, 'reflect', { ...waiting, ...capture, text, keptFromEndo });
-    await keepDraft(tx, 'capture', null);
+    if (capture.kind === 'quick') await keepDraft(tx, 'capture', null);
   });
 }
 
-async function change(tx: Transaction, id: string, fields: Partial<MomentFields>): Promise<void> {
-  const moment = await tx.require('moment', id);
-  const edited = { ...moment, ...fields };
-  const outgrown = edited.momentType !== null || edited.resistance !== null || lengthOf(edited.text) > LIMITS.quickText;
-  await tx.edit([moment], { ...fields, kind: outgrown ? 'reflect' : moment.kind, ...requeued(edited, tx.nowMs) });
+function keeping(moment: Moment, keptFromEndo: boolean, nowMs: number): Partial<Moment> {
+  return keptFromEndo === moment.keptFromEndo ? {} : { keptFromEndo, keptAt: stampAfter(moment.keptAt, nowMs) };
 }
 
 /** Saves an edit, which queues the moment's analysis again. A quick capture that gains depth becomes a reflection. */
 export function editMoment(journal: Journal, id: string, fields: MomentFields): Promise<void> {
   return journal.write(async (tx) => {
     await checkDimension(tx, fields.dimensionId);
-    await change(tx, id, { ...fields, ...(fields.tags && { tags: tidyTags(fields.tags) }) });
-    await keepDraft(tx, `moment:${id}`, null);
+    const moment = await tx.require('moment', id);
+    const edited = { ...moment, ...fields };
+    const outgrown =
+      edited.momentType !== null || edited.resistance !== null || lengthOf(edited.text) > LIMITS.quickText;
+    await tx.edit([moment], {
+      ...fields,
+      tags: tidyTags(edited.tags),
+      kind: outgrown ? 'reflect' : moment.kind,
+      ...keeping(moment, edited.keptFromEndo, tx.nowMs),
+      ...requeued(edited, tx.nowMs),
+    });
+    await keepDraft(tx, `about:${id}`, null);
   });
 }
 
+/** An analysis already made stays, for the person's own Map. One still pending waits until the moment is given back. */
 export function setKeptFromEndo(journal: Journal, id: string, keptFromEndo: boolean): Promise<void> {
-  return journal.write((tx) => change(tx, id, { keptFromEndo }));
+  return journal.write(async (tx) =>
+    tx.annotate([await tx.require('moment', id)], (moment) => keeping(moment, keptFromEndo, tx.nowMs)),
+  );
 }
 
 export function deleteMoment(journal: Journal, id: string): Promise<void> {
-  return journal.write(async (tx) => {
-    await tx.remove([await tx.require('moment', id)]);
-    await keepDraft(tx, `moment:${id}`, null);
-  });
+  return journal.write(async (tx) => tx.remove([await tx.require('moment', id)]));
 }

@@ -1,5 +1,4 @@
 import { foldText, nameSchema, PROFILE_ID, type DimensionDraft, type Quality } from '@growth-journal/contract';
-import { keepDraft } from '../drafts';
 import { momentsOfDimensions } from '../moments/queries';
 import {
   checked,
@@ -86,6 +85,5 @@ export function deleteQuality(journal: Journal, id: string): Promise<void> {
       ...dimensions,
       await tx.require('quality', id),
     ]);
-    await keepDraft(tx, `coach:${id}`, null);
   });
 }

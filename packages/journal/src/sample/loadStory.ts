@@ -49,7 +49,7 @@ export function loadStory(journal: Journal, story: Story): Promise<LoadedStory> 
           dimensionId: dimensionIds.get(dimension) ?? '',
           occurredAt: instantAt(Math.min(written, journal.device.now())),
           utcOffset,
-          ...freshAnalysis({ text: fields.text, keptFromEndo: false }),
+          ...freshAnalysis(fields.text),
         };
       }),
     );

@@ -41,6 +41,7 @@ const MIGRATIONS = [
   ) WITHOUT ROWID;
   CREATE INDEX moments_by_dimension ON moment_index (dimension_id, day, week, score, resistance, state, kept);
   CREATE INDEX moments_unanalysed ON moment_index (state) WHERE state = 'pending' OR state = 'failed';
+  CREATE INDEX moments_kept ON moment_index (kept) WHERE kept = 1;
   CREATE INDEX moments_demo ON moment_index (demo) WHERE demo = 1;
 
   -- Never synced: drafts, the sync cursor, the anonymiser's memory.

@@ -1,4 +1,4 @@
-import { foldText, isPurged, type Moment, type SyncRecord } from '@growth-journal/contract';
+import { foldText, isPurged, isWithheld, tidyTags, type Moment, type SyncRecord } from '@growth-journal/contract';
 import { dayOfMoment, weekOf } from '@growth-journal/growth';
 import { IN_LIST, replaceRows, type Reader, type SqlValue } from './sql';
 
@@ -7,7 +7,7 @@ const COLUMNS = `moment_index (day, occurred_at, id, dimension_id, week, moment_
 
 /** The person's tags, then those that analysis added. */
 export function allTags(moment: Pick<Moment, 'tags' | 'aiTags'>): string[] {
-  return [...new Set([...moment.tags, ...moment.aiTags])];
+  return moment.tags.length > 0 ? tidyTags([...moment.tags, ...moment.aiTags]) : moment.aiTags;
 }
 
 function rowOf(moment: Moment): SqlValue[] {
@@ -24,7 +24,7 @@ function rowOf(moment: Moment): SqlValue[] {
     moment.sentiment,
     moment.sentimentScore,
     moment.analysisState,
-    Number(moment.keptFromEndo),
+    Number(isWithheld(moment)),
     Number(moment.demo),
     JSON.stringify(tags),
     foldText(`${moment.text} ${tags.join(' ')}`),

@@ -1,4 +1,5 @@
 import { isPurged, type RecordOf, type RecordType, type SyncRecord } from '@growth-journal/contract';
+import { dropDraftsAbout } from './drafts';
 import { indexMoments } from './momentIndex';
 import { IN_LIST, replaceRows, type Reader, type SqlValue } from './sql';
 
@@ -25,7 +26,7 @@ function parentOf(record: SyncRecord): string | null {
   return 'qualityId' in record ? record.qualityId : ACCOUNT;
 }
 
-/** The only writer of records. It keeps the moment index in step. */
+/** The only writer of records. It keeps the moment index and drafts in step. */
 export async function putRecords(db: Reader, versions: readonly Version[]): Promise<void> {
   await replaceRows(
     db,
@@ -39,6 +40,10 @@ export async function putRecords(db: Reader, versions: readonly Version[]): Prom
       syncState,
       JSON.stringify(record),
     ]),
+  );
+  await dropDraftsAbout(
+    db,
+    versions.flatMap(({ record }) => (record.deletedAt ? record.id : [])),
   );
   await indexMoments(
     db,

@@ -77,7 +77,7 @@ export class Transaction implements Reader {
     return this.change(records, patch, (record) => stampAfter(record.updatedAt));
   }
 
-  /** A change to a part with a stamp of its own (analysis, evidence). `updatedAt` stays. */
+  /** A change to a part with a stamp of its own (analysis, keeping, evidence). `updatedAt` stays. */
   annotate<Record extends WholeRecord>(records: readonly Stored<Record>[], patch: Patch<Record>): Promise<void> {
     return this.change(records, patch, (record) => record.updatedAt);
   }

@@ -1,14 +1,15 @@
 /** What a person would see of a moment or a card. It takes no notice of stamps, which are what is under test. */
 export function visible(record): string {
   if (record.deletedAt) return 'deleted';
-  const { type, text, keptFromEndo, status, newPath, notMeReason } = record;
-  return JSON.stringify(type === 'moment' ? { text, keptFromEndo } : { status, newPath, notMeReason });
+  const { type, text, status, newPath, notMeReason } = record;
+  return JSON.stringify(type === 'moment' ? { text } : { status, newPath, notMeReason });
 }
 
 /** Every save of a moment or a card, in true order. */
 export class Ledger {
   readonly saves = new Map<string, { from: string | null; to: string }[]>();
   readonly latestEvidence = new Map<string, string[]>();
+  readonly latestKeeping = new Map<string, boolean>();
   /** Cards go with their Quality, whatever was done to them elsewhere. */
   readonly deletedQualityIds = new Set<string>();
   readonly qualityIdOfCard = new Map<string, string>();
@@ -20,6 +21,7 @@ export class Ledger {
       if (!['moment', 'sceneCard'].includes(record.type)) continue;
       const old = before[id];
       if (old && record.evidenceAt !== old.evidenceAt) this.latestEvidence.set(id, record.sourceMomentIds);
+      if (old && record.keptAt !== old.keptAt) this.latestKeeping.set(id, record.keptFromEndo);
       const save = { from: old ? visible(old) : null, to: visible(record) };
       if (byPerson && save.from !== save.to) this.saves.set(id, [...(this.saves.get(id) ?? []), save]);
     }

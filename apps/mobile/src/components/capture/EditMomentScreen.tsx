@@ -1,25 +1,48 @@
 import type { Moment } from '@growth-journal/contract';
-import { editMoment } from '@growth-journal/journal';
+import { carryIntoReflect, editMoment } from '@growth-journal/journal';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LoadedScreen } from '@/components/ui';
-import { useAccount, useDraft, useMoment, useQualityOf } from '@/hooks';
+import { Button, EmptyState, LoadedScreen, Screen } from '@/components/ui';
+import { useAccount, useDraft, useJournalWrite, useMoment, useQualityOf, type Drafting } from '@/hooks';
 import { goBack } from '@/lib/navigation';
 import { MomentForm, type MomentDraft } from './MomentForm';
 
 export function EditMomentScreen({ id }: { id: string }): ReactElement {
+  const write = useJournalWrite();
+  const query = useMoment(id);
+  const drafting = useDraft<MomentDraft>(`about:${id}`);
+  const typed = drafting.draft?.text;
+
+  if (query.data === null && typed) {
+    // Whether the deleted moment was kept from Endo is no longer known, so the safe answer is assumed.
+    const rescue = async (): Promise<void> => {
+      if (await write((journal) => carryIntoReflect(journal, { text: typed, keptFromEndo: true })))
+        router.replace('/reflect');
+    };
+    return (
+      <Screen title="Edit moment">
+        <EmptyState
+          icon="trash-outline"
+          tone="amber"
+          title="This moment was deleted on another device"
+          message="What you were typing is still here."
+        >
+          <Button label="Continue in Reflect" onPress={rescue} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
-    <LoadedScreen noun="Moment" query={useMoment(id)}>
-      {(moment) => <Editor moment={moment} />}
+    <LoadedScreen noun="Moment" query={query}>
+      {(moment) => drafting.draft && <Editor moment={moment} drafting={drafting} />}
     </LoadedScreen>
   );
 }
 
-function Editor({ moment }: { moment: Moment }): ReactElement | null {
+function Editor({ moment, drafting }: { moment: Moment; drafting: Drafting<MomentDraft> }): ReactElement {
   const { id, text, dimensionId, momentType, resistance, keptFromEndo, tags } = moment;
   const { journal } = useAccount();
   const { quality } = useQualityOf(dimensionId);
-  const drafting = useDraft<MomentDraft>(`moment:${id}`);
-  if (!drafting.draft) return null;
   return (
     <MomentForm
       title="Edit moment"

@@ -37,7 +37,8 @@ export function QuickCapture({ quality, onClose }: QuickCaptureProps): ReactElem
     showToast({ message: 'Moment saved' });
   });
   const carryOver = async (): Promise<void> => {
-    if (!(await write(() => carryIntoReflect(journal, { text, dimensionId, keptFromEndo, checkIn })))) return;
+    if (!(await write(() => carryIntoReflect(journal, { kind: 'quick', text, dimensionId, keptFromEndo, checkIn }))))
+      return;
     onClose();
     router.push('/reflect');
   };

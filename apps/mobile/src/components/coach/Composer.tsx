@@ -24,7 +24,7 @@ function Outcome({ task }: Pick<Coach, 'task'>): ReactElement | null {
 /** Sending works offline too: the message is kept with Retry, and the device's own crisis check still reads it. */
 export function Composer({ qualityId, coach }: { qualityId: string; coach: Coach }): ReactElement {
   const styles = useStyles();
-  const { draft, update, discard } = useDraft<{ text: string }>(`coach:${qualityId}`);
+  const { draft, update, discard } = useDraft<{ text: string }>(`about:${qualityId}`);
   const text = draft?.text ?? '';
   const { submit, error, reset } = useSubmission(() => coach.send({ text }).then(discard));
   const lines = Math.min(MOST_LINES, text.split('\n').length + Math.floor(text.length / CHARACTERS_PER_LINE));

@@ -6,8 +6,9 @@ import { Badge, Row, Text } from '@/components/ui';
 import { space } from '@/theme';
 import { SentimentDot } from './SentimentDot';
 
-export function analysisLabel({ keptFromEndo, analysisState }: Moment): string {
+export function analysisLabel({ keptFromEndo, blocked, analysisState }: Moment): string {
   if (keptFromEndo) return 'Kept from Endo';
+  if (blocked) return 'Gemini declined to read this';
   return { pending: 'Analysis pending', done: 'Analysed', failed: 'Analysis failed', skipped: 'Too short to analyse' }[
     analysisState
   ];
@@ -18,9 +19,8 @@ export function MomentMarks({ moment }: { moment: Stored<Moment> }): ReactElemen
   const notes = [resistance !== null && `Resistance ${resistance}`, ...allTags(moment).map((tag) => `#${tag}`)];
   return (
     <Row wrap style={styles.marks}>
-      {sentiment ? (
-        <SentimentDot sentiment={sentiment} />
-      ) : (
+      {sentiment && <SentimentDot sentiment={sentiment} />}
+      {(!sentiment || moment.keptFromEndo) && (
         <Badge label={analysisLabel(moment)} tone={analysisState === 'failed' ? 'amber' : 'neutral'} />
       )}
       {syncState === 'local' && <Badge label="Local only" icon="phone-portrait-outline" />}

@@ -76,7 +76,7 @@ function MomentDetail({ moment }: { moment: Stored<Moment> }): ReactElement {
               ))}
             </Row>
           )}
-          {moment.analysisState === 'failed' && (
+          {moment.analysisState === 'failed' && !moment.keptFromEndo && (
             <Button
               label="Retry analysis"
               icon="refresh"

@@ -1,4 +1,4 @@
-import type { Moment } from '@growth-journal/contract';
+import { isWithheld, type Moment } from '@growth-journal/contract';
 import { previewOutgoing, type PreviewPiece } from '@growth-journal/endo';
 import { allTags, setWordRule } from '@growth-journal/journal';
 import { router } from 'expo-router';
@@ -19,8 +19,9 @@ function Outgoing({ moment }: { moment: Moment }): ReactElement {
   const { endo } = useAccount();
   const write = useJournalWrite();
   const [tapped, setTapped] = useState<PreviewPiece | null>(null);
-  const texts = [moment.text, ...allTags(moment)];
-  const preview = useJournalQuery(['outgoing', texts], ['wordRule'], () => previewOutgoing(endo, texts));
+  const preview = useJournalQuery(['outgoing', moment.text, allTags(moment)], ['wordRule'], () =>
+    previewOutgoing(endo, moment),
+  );
   const rule = (word: string, hide: boolean): void => {
     setTapped(null);
     void write((journal) => setWordRule(journal, word, hide));
@@ -28,7 +29,7 @@ function Outgoing({ moment }: { moment: Moment }): ReactElement {
 
   return (
     <Screen title="What Endo sees">
-      {moment.keptFromEndo && (
+      {isWithheld(moment) && (
         <Notice
           tone="green"
           icon="lock-closed-outline"

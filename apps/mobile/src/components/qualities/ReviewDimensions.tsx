@@ -1,11 +1,12 @@
 import type { DimensionDraft } from '@growth-journal/contract';
 import { proposeDimensions } from '@growth-journal/endo';
-import { addQuality, checkDimensionDraft } from '@growth-journal/journal';
+import { addQuality, checkDimensionDraft, setWordRule } from '@growth-journal/journal';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button, DemoBadge, FormProblem, Notice, Row, Screen, Skeleton, Text } from '@/components/ui';
-import { useAccount, useBackInterception, useOnline, useSubmission } from '@/hooks';
+import { useAccount, useBackInterception, useJournalWrite, useOnline, useSubmission } from '@/hooks';
+import { problemWith } from '@/lib/wording';
 import { confirm } from '@/stores';
 import { DimensionList } from './DimensionList';
 import type { PickedQuality } from './QualityPicker';
@@ -18,6 +19,7 @@ interface ReviewDimensionsProps {
 
 export function ReviewDimensions({ quality, first, onBack }: ReviewDimensionsProps): ReactElement {
   const { endo, journal } = useAccount();
+  const write = useJournalWrite();
   const online = useOnline();
   const [edited, setEdited] = useState<DimensionDraft[] | null>(null);
   const proposal = useQuery({
@@ -41,6 +43,14 @@ export function ReviewDimensions({ quality, first, onBack }: ReviewDimensionsPro
     if (!edited?.length || (await confirm(question))) onBack();
   };
   useBackInterception(leave);
+
+  const takenForName = problemWith('name', proposal.error);
+  const trouble = takenForName ?? (online ? 'Endo could not suggest Dimensions.' : 'You are offline.');
+  const askAgain = async (): Promise<void> => {
+    if (takenForName) await write(() => setWordRule(journal, quality.name, false));
+    await proposal.refetch();
+  };
+  const remedy = online ? { label: takenForName ? 'It is not a name' : 'Retry', onPress: askAgain } : undefined;
 
   const footer = (
     <>
@@ -66,9 +76,9 @@ export function ReviewDimensions({ quality, first, onBack }: ReviewDimensionsPro
           {!proposal.data && !edited && (
             <Notice
               tone="amber"
-              icon="cloud-offline-outline"
-              message={`${online ? 'Endo could not suggest Dimensions.' : 'You are offline.'} Add your own; one is enough to start.`}
-              action={online ? { label: 'Retry', onPress: () => void proposal.refetch() } : undefined}
+              icon="alert-circle-outline"
+              message={`${trouble} Add your own; one is enough to start.`}
+              action={remedy}
             />
           )}
           {proposal.data?.demo && !edited && (

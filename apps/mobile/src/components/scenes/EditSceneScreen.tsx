@@ -17,7 +17,7 @@ export function EditSceneScreen({ id }: { id: string }): ReactElement {
 function Editor({ card }: { card: SceneCard }): ReactElement | null {
   const { journal } = useAccount();
   const dimensions = useQualities().all.find(({ id }) => id === card.qualityId)?.dimensions ?? [];
-  const drafting = useDraft<CardWording>(`card:${card.id}`);
+  const drafting = useDraft<CardWording>(`about:${card.id}`);
   const { draft, update } = drafting;
   const { submit, error } = useSubmission(() => editCard(journal, card.id, draft ?? {}).then(goBack));
   if (!draft) return null;

@@ -11,8 +11,8 @@ export function SmallerStepOffer({ scene }: { scene: SceneView }): ReactElement 
   const write = useJournalWrite();
   const { task, start, clear } = useEndoTask<SmallerStep>(`smallerStep:${card.id}`);
   const proposal = task?.status === 'done' ? task.result : null;
-  const settle = async (newPath: string, done: string): Promise<void> => {
-    if (await write((journal) => settlePlan(journal, card.id, newPath), done)) clear();
+  const settle = async (plan: Parameters<typeof settlePlan>[2], done: string): Promise<void> => {
+    if (await write((journal) => settlePlan(journal, card.id, plan), done)) clear();
   };
 
   return (
@@ -29,7 +29,7 @@ export function SmallerStepOffer({ scene }: { scene: SceneView }): ReactElement 
           <Text variant="small" ink="secondary">
             {proposal.why}
           </Text>
-          <Button label="Use this step" onPress={() => settle(proposal.newPath, 'New Path updated')} />
+          <Button label="Use this step" onPress={() => settle(proposal, 'New Path updated')} />
         </>
       ) : (
         <>
@@ -46,7 +46,7 @@ export function SmallerStepOffer({ scene }: { scene: SceneView }): ReactElement 
           />
         </>
       )}
-      <Button label="Keep mine" variant="plain" size="sm" onPress={() => settle(card.newPath, 'Keeping your plan')} />
+      <Button label="Keep mine" variant="plain" size="sm" onPress={() => settle(card, 'Keeping your plan')} />
     </Column>
   );
 }

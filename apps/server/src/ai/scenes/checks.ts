@@ -2,7 +2,7 @@ import {
   findQuote,
   isSameLoop,
   LIMITS,
-  replaceQuotations,
+  unquoted,
   SCENES,
   shorten,
   type FoundCard,
@@ -30,9 +30,6 @@ function checkEvidence(card: AnsweredCard, texts: ReadonlyMap<string, string>): 
   return { sourceAliases: [...sources].filter(holdsUp), betterAliases: [...better].filter(holdsUp), quotes };
 }
 
-/** A card's own wording is a paraphrase, so it must not look like the person's exact words. */
-const unquoted = (prose: string): string => replaceQuotations(prose, (words) => words).trim();
-
 function checkWording({ title, mentalLoop, newPath, steps }: AnsweredCard): Omit<FoundCard, keyof Evidence> {
   const plain = steps && {
     cue: unquoted(steps.cue),
@@ -41,14 +38,14 @@ function checkWording({ title, mentalLoop, newPath, steps }: AnsweredCard): Omit
     cost: unquoted(steps.cost),
   };
   return {
-    title: shorten(title, LIMITS.cardTitle),
+    title: shorten(unquoted(title), LIMITS.cardTitle),
     mentalLoop: unquoted(mentalLoop),
     newPath: newPath.trim(),
     steps: plain && Object.values(plain).every(Boolean) ? plain : null,
   };
 }
 
-const loopOf = (card: { title?: string; sourceAliases: string[] }): Parameters<typeof isSameLoop>[0] => ({
+const loopOf = (card: { title: string; sourceAliases: string[] }): Parameters<typeof isSameLoop>[0] => ({
   title: card.title,
   sources: card.sourceAliases,
 });

@@ -1,10 +1,4 @@
-import {
-  foldText,
-  replaceQuotations,
-  type ReplyOf,
-  type RequestOf,
-  type smallerStepRoute,
-} from '@growth-journal/contract';
+import { foldText, unquoted, type ReplyOf, type RequestOf, type smallerStepRoute } from '@growth-journal/contract';
 import { z } from 'zod';
 import { unusableAnswer, type Generate } from '../gemini';
 import { DATA_RULES } from '../promptParts';
@@ -27,6 +21,6 @@ export async function makeStepSmaller(
   request: RequestOf<typeof smallerStepRoute>,
 ): Promise<ReplyOf<typeof smallerStepRoute>> {
   const { newPath, why } = await generate(job, request);
-  if (['', foldText(request.card.newPath ?? '')].includes(foldText(newPath))) throw unusableAnswer();
-  return { newPath, why: replaceQuotations(why, (words) => words) };
+  if (['', foldText(request.card.newPath)].includes(foldText(newPath))) throw unusableAnswer();
+  return { newPath, why: unquoted(why) };
 }

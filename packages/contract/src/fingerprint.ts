@@ -1,5 +1,4 @@
-import type { QuotePointer } from '@growth-journal/contract';
-
+// Fingerprints are stored, so this hash never changes.
 const BASE = 16_777_619;
 
 const roll = (hash: number, code: number): number => (Math.imul(hash, BASE) + code) | 0;
@@ -10,12 +9,16 @@ function hashOf(text: string): number {
   return hash;
 }
 
-export function pointAt(momentId: string, quote: string): QuotePointer {
-  return { momentId, length: quote.length, fingerprint: hashOf(quote).toString(36) };
+/** Lets a record point at words without keeping a copy of them. */
+export function fingerprintOf(words: string): string {
+  return hashOf(words).toString(36);
 }
 
-/** The quoted words, wherever they now stand in the text. A rolling hash keeps this to one pass. */
-export function followPointer(text: string, { length, fingerprint }: QuotePointer): string | null {
+/** The words with this length and fingerprint, wherever they now stand. A rolling hash keeps it to one pass. */
+export function findFingerprint(
+  text: string,
+  { length, fingerprint }: { length: number; fingerprint: string },
+): string | null {
   const wanted = parseInt(fingerprint, 36);
   const weightOfLeaving = hashOf('\u0001'.padEnd(Math.min(length, text.length) + 1, '\0'));
   let hash = hashOf(text.slice(0, length));

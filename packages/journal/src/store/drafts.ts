@@ -1,0 +1,29 @@
+import { getLocal, setLocal } from './localValues';
+import { IN_LIST, type Reader } from './sql';
+
+/** Each place that takes typing keeps one draft. One about a record goes when the record is deleted. */
+export type DraftKey = 'capture' | 'reflect' | `about:${string}`;
+
+export function readDraft<Draft>(db: Reader, key: DraftKey): Promise<Draft | null> {
+  return getLocal<Draft>(db, `draft:${key}`);
+}
+
+/** Null discards the draft. */
+export function keepDraft(db: Reader, key: DraftKey, draft: unknown): Promise<void> {
+  return setLocal(db, `draft:${key}`, draft);
+}
+
+/** Drafts that hold any text or edit. */
+export async function countDrafts(db: Reader): Promise<number> {
+  const [row] = await db.query<{ count: number }>(
+    `SELECT count(*) AS count FROM local_values WHERE key GLOB 'draft:*' AND coalesce(trim(value ->> 'text') <> '', key GLOB 'draft:about:*')`,
+  );
+  return row!.count;
+}
+
+export async function dropDraftsAbout(db: Reader, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await db.query(`DELETE FROM local_values WHERE key ${IN_LIST}`, [
+    JSON.stringify(ids.map((id) => `draft:about:${id}`)),
+  ]);
+}
