@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ASIDE, ROOT, run } from './commands.mjs';
+import { unlinkTemporaryClone } from './globalGitInstall.mjs';
 import { provideChromium, setUp } from './setUp.mjs';
 
 const [task, ...args] = process.argv.slice(2);
@@ -51,6 +52,7 @@ const TASKS = {
   async prepare() {
     await turbo('build');
     await run('node', ['scripts/bundle.mjs'], ASIDE);
+    unlinkTemporaryClone();
   },
 };
 
