@@ -76,7 +76,7 @@ test('Google sign-in through the popup, against a mock provider', async ({ page 
     const id_token = await provider.issuer.buildToken({
       scopesOrTransform: (_header, payload) => Object.assign(payload, claims),
     });
-    const answer = new URLSearchParams({ state: asked.state, ...(refuse ? { error: 'access_denied' } : { id_token }) });
+    const answer = new URLSearchParams({ state: asked.state, ...(refuse ? { error: 'server_error' } : { id_token }) });
     await route.fulfill({ status: 302, headers: { location: `${asked.redirect_uri}#${answer}` } });
   });
   try {

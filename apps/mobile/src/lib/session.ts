@@ -72,6 +72,8 @@ const waitForOtherTabs = (): Promise<void> => becomeSoleWindow(() => useSession.
 
 /** Opens the stored session, if there is one. It needs no connection. */
 export async function resumeSession(): Promise<void> {
+  // Recovering from a rendering error mounts the app again, with the account still open.
+  if (useSession.getState().account) return;
   if (await readStoredSession()) await waitForOtherTabs();
   // Read again: the tab that we waited for may have signed out.
   session = await readStoredSession();
