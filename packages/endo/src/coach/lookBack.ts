@@ -6,22 +6,34 @@ import { scoreTexts } from './bm25';
 const OUTSIDE_DATES = 0.4;
 /** Inside the dates, a moment that matches no word is still worth more than nothing. */
 const INSIDE_DATES = 1;
+/** People file like with like, so each of the best matches lends its Dimension this much more weight. */
+const DIMENSION_FEEDBACK = { matches: 5, weight: 0.25 };
+
+const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
 
 /** The ids of the 30 moments that best fit a search, best first. The terms are in the person's own words. */
 export async function lookBack(db: Reader, qualityId: string, { terms, from, to }: JournalSearch): Promise<string[]> {
   const moments = await searchableTexts(db, { qualityId, forEndo: true });
   const matches = scoreTexts(
-    moments.map(([, , text]) => text),
+    moments.map(([, , , text]) => text),
     terms,
   );
   const scoreOf = (day: string, match: number): number => {
     if (!from && !to) return match;
     return day >= (from ?? day) && day <= (to ?? day) ? match + INSIDE_DATES : match * OUTSIDE_DATES;
   };
-  return moments
-    .map(([id, day], index) => ({ id, score: scoreOf(day, matches[index]!) }))
+  const ranked = moments
+    .map(([id, day, dimensionId], index) => ({ id, dimensionId, score: scoreOf(day, matches[index]!) }))
     .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score)
+    .sort(byScore);
+
+  const lifts = new Map<string, number>();
+  for (const { dimensionId } of ranked.slice(0, DIMENSION_FEEDBACK.matches)) {
+    lifts.set(dimensionId, (lifts.get(dimensionId) ?? 1) + DIMENSION_FEEDBACK.weight);
+  }
+  for (const match of ranked) match.score *= lifts.get(match.dimensionId) ?? 1;
+  return ranked
+    .sort(byScore)
     .slice(0, LIMITS.coachMoments)
     .map(({ id }) => id);
 }
