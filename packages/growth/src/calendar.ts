@@ -26,7 +26,7 @@ export function daysBetween(earlier: Day, later: Day): number {
 
 /** The Monday of the day's week. */
 export function weekOf(day: Day): Day {
-  return addDays(day, -((dayjs.utc(day).day() + 6) % 7));
+  return addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
 }
 
 /** Every Monday from the week of `first` to the week of `last`. */

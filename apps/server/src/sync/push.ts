@@ -31,12 +31,13 @@ export async function pushRecords(
   return db.transaction(async (tx) => {
     const before = await readHead(tx, userId, { lock: true });
     const restored = await wasRestored(tx, userId, before, request.receipt);
-    const { changed, accepted, rejected, newer } = mergeEach(valid, await readRecords(tx, userId, ids), now());
+    const stored = await readRecords(tx, userId, ids);
+    const { changed, accepted, rejected, newer } = mergeEach(valid, stored, now());
 
     let head = before;
     if (changed.length > 0) {
       const after = Math.max(before.lastStoredAt, now() - changed.length);
-      await writeRecords(tx, userId, changed, after);
+      await writeRecords(tx, userId, changed, { after, allNew: stored.size === 0 });
       head = await advanceHead(tx, userId, after + changed.length);
     }
     const missedNothing = !restored && (request.since ? Date.parse(request.since) : 0) === before.lastStoredAt;

@@ -34,13 +34,18 @@ export async function writeRecords(
   db: Database,
   userId: string,
   changed: StoredRecord[],
-  after: number,
+  { after, allNew }: { after: number; allNew: boolean },
 ): Promise<void> {
   const column = (read: (stored: StoredRecord) => string | null): SQL => textArray(changed.map(read));
   const ifDeleted = (read: (record: SyncRecord, deletedAt: string) => unknown): SQL =>
     column(({ record }) =>
       record.deletedAt && !isPurged(record) ? JSON.stringify(read(record, record.deletedAt)) : null,
     );
+
+  // Being ready for conflicts slows an insert by a quarter, and a first sync has none.
+  const replacing = sql`on conflict (id, user_id) do update set
+    stored_at = excluded.stored_at, body = excluded.body, corrections = excluded.corrections,
+    purge_at = excluded.purge_at, purged_body = excluded.purged_body`;
 
   await db.execute(sql`
     insert into ${records} (user_id, id, stored_at, body, corrections, purge_at, purged_body)
@@ -52,9 +57,7 @@ export async function writeRecords(
       ${ifDeleted((_record, deletedAt) => purgeTime(deletedAt))},
       ${ifDeleted(purgedForm)}
     ) with ordinality as sent (id, body, corrections, purge_at, purged_body, place)
-    on conflict (id, user_id) do update set
-      stored_at = excluded.stored_at, body = excluded.body, corrections = excluded.corrections,
-      purge_at = excluded.purge_at, purged_body = excluded.purged_body`);
+    ${allNew ? sql`` : replacing}`);
 }
 
 /** One parameter for a whole column, with nothing to escape: neither an id nor JSON holds a raw line break. */

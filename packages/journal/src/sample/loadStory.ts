@@ -44,10 +44,12 @@ export function loadStory(journal: Journal, story: Story): Promise<LoadedStory> 
       story.moments.map(({ daysAgo, time, dimension, ...fields }) => {
         const utcOffset = journal.device.utcOffset(journal.device.now() - daysAgo * DAY_MS);
         const written = Date.parse(`${addDays(today, -daysAgo)}T${time}Z`) - utcOffset * 60_000;
+        const occurredAt = instantAt(Math.min(written, journal.device.now()));
         return {
           ...fields,
           dimensionId: dimensionIds.get(dimension) ?? '',
-          occurredAt: instantAt(Math.min(written, journal.device.now())),
+          occurredAt,
+          createdAt: occurredAt,
           utcOffset,
           ...freshAnalysis(fields.text),
         };

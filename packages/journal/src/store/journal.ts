@@ -11,6 +11,7 @@ export interface Device {
   now(): number;
   /** Minutes east of UTC here, at that time. */
   utcOffset(epochMs: number): number;
+  /** A random UUID. */
   newId(): string;
 }
 
@@ -65,6 +66,13 @@ export class Journal implements Reader {
     return this.device.now() + this.clockSkew;
   }
 
+  /** A version 7 UUID. Ids that sort by time keep every index append-only, which a first sync depends on for speed. */
+  newRecordId(createdMs = this.stampNow()): string {
+    const time = Math.max(0, Math.floor(createdMs)).toString(16).padStart(12, '0');
+    const random = this.device.newId();
+    return `${time.slice(0, 8)}-${time.slice(8)}-7${random.slice(0, 3)}${random.slice(18)}`;
+  }
+
   async setClockSkew(tx: Transaction, skewMs: number): Promise<void> {
     await setLocal(tx, CLOCK_SKEW, skewMs);
     this.clockSkew = skewMs;
@@ -78,7 +86,7 @@ export class Journal implements Reader {
   async write<Result>(work: (tx: Transaction) => Promise<Result>, origin: Origin = 'person'): Promise<Result> {
     const { result, types } = await this.turns.write(() =>
       inTransaction(this.driver, async () => {
-        const tx = new Transaction(this.driver, this.stampNow(), () => this.device.newId());
+        const tx = new Transaction(this.driver, this.stampNow(), (createdMs) => this.newRecordId(createdMs));
         return { result: await work(tx), types: tx.changedTypes };
       }),
     );

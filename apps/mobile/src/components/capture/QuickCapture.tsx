@@ -25,7 +25,7 @@ interface QuickCaptureProps {
 export function QuickCapture({ quality, onClose }: QuickCaptureProps): ReactElement | null {
   const { journal } = useAccount();
   const write = useJournalWrite();
-  const [id] = useState(() => journal.device.newId());
+  const [id] = useState(() => journal.newRecordId());
   const { draft, update } = useDraft<NewMoment>('capture');
   const dimensionId = usePreselectedDimension(quality, draft?.dimensionId);
   const { text = '', keptFromEndo = false, checkIn = null } = draft ?? {};

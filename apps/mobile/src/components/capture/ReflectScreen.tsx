@@ -11,7 +11,7 @@ const BLANK = { text: '', momentType: null, resistance: LIMITS.resistance.initia
 
 export function ReflectScreen({ quality }: { quality: QualityWithDimensions }): ReactElement | null {
   const { journal } = useAccount();
-  const [id] = useState(() => journal.device.newId());
+  const [id] = useState(() => journal.newRecordId());
   const drafting = useDraft<MomentDraft & Pick<NewMoment, 'checkIn'>>('reflect');
   const { draft, update } = drafting;
   const dimensionId = usePreselectedDimension(quality, draft?.dimensionId);
