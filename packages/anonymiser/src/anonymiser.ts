@@ -10,6 +10,8 @@ import { keysOf, type Rule } from './rules';
 /** The learned names, folded, with their placeholders. It is JSON-safe and must stay on the device. */
 export interface AnonymiserMemory {
   names: (Numbered & { key: string })[];
+  /** Every word that has been taken for a name, sure or not. Only wary hiding uses these. */
+  likely: string[];
 }
 
 export interface AnonymiserOptions {
@@ -39,15 +41,17 @@ export function createAnonymiser(options: AnonymiserOptions): Anonymiser {
   const detector = createDetector(options.lexicon, options.rules);
   const learned = new Map(options.memory?.names.map((name) => [name.key, name]));
   const numberName = createNumbering([...learned.values()]);
+  const likely = new Set(options.memory?.likely);
   const own = profileNames(options);
   const isKnown = (key: string): boolean => learned.has(key) || own.has(key);
 
   return {
     learn(text) {
-      for (const { key, kind } of detector.surePeople(text, isKnown))
-        learned.set(key, { key, ...numberName(key, kind) });
+      const people = detector.people(text, isKnown);
+      for (const { key, kind } of people.sure) learned.set(key, { key, ...numberName(key, kind) });
+      for (const { key } of people.likely) likely.add(key);
     },
-    memory: () => ({ names: [...learned.values()] }),
-    begin: (randomId) => createExchange({ detector, isKnown, numberName }, randomId),
+    memory: () => ({ names: [...learned.values()], likely: [...likely] }),
+    begin: (randomId) => createExchange({ detector, isKnown, numberName, likely }, randomId),
   };
 }

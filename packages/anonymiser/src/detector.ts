@@ -13,8 +13,8 @@ import { blankOut, type Range } from './text/words';
 export interface Detector {
   /** What to hide, in order and without overlaps, and the words that surely name people. `wasHidden` adds doubtful names. */
   detect(text: string, isKnown: IsKnown, wasHidden?: IsKnown): { secrets: Secret[]; sureKeys: string[] };
-  /** The people whom a text surely names, whatever the rules say. */
-  surePeople(text: string, isKnown: IsKnown): Secret[];
+  /** The people whom a text surely names, and all whom it probably does, whatever the rules say. */
+  people(text: string, isKnown: IsKnown): { sure: Secret[]; likely: Secret[] };
 }
 
 /** In order of precedence: each sees only what the earlier ones left. */
@@ -69,11 +69,12 @@ export function createDetector(lexicon: Lexicon, wordRules: readonly Rule[]): De
       };
     },
 
-    surePeople(text, isKnown) {
+    people(text, isKnown) {
       const uses = inSentences(tokenise(matchPatterns(text, lexicon).prose));
       const { named, sure } = findPeople(uses, isKnown);
       const starts = new Set([...sure].map(({ start }) => start));
-      return nameSecrets(uses, named, isKnown).filter(({ start }) => starts.has(start));
+      const likely = nameSecrets(uses, named, isKnown);
+      return { sure: likely.filter(({ start }) => starts.has(start)), likely };
     },
   };
 }

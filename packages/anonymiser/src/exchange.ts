@@ -19,6 +19,7 @@ interface Journal {
   detector: Detector;
   isKnown: (key: string) => boolean;
   numberName: Numbering;
+  likely: ReadonlySet<string>;
 }
 
 /** "priya" comes back as "Priya": it reads as a name, and is found again when the reply is sent back out. */
@@ -27,7 +28,7 @@ function asName(spelling: string): string {
   return name.toLowerCase() === spelling ? name : spelling;
 }
 
-export function createExchange({ detector, isKnown, numberName }: Journal, randomId: () => string): Exchange {
+export function createExchange({ detector, isKnown, numberName, likely }: Journal, randomId: () => string): Exchange {
   const originals = new Map<string, string>();
   const met = new Set<string>();
   const hiddenNames = new Set<string>();
@@ -63,7 +64,7 @@ export function createExchange({ detector, isKnown, numberName }: Journal, rando
   return {
     ...createAliases(randomId),
     hide: (text) => hide(text),
-    hideWarily: (text) => hide(text, (key) => hiddenNames.has(key) || isKnown(key)),
+    hideWarily: (text) => hide(text, (key) => hiddenNames.has(key) || likely.has(key) || isKnown(key)),
     restore: (text) => restorePlaceholders(text, originals),
   };
 }

@@ -4,7 +4,7 @@ import { journalSpan, momentOutlines, RuleError, type MomentOutline, type Reader
 import { spreadOverTime, takeWithin, totalTokens } from './budget';
 import type { Endo } from './endo';
 import { mapInSlices } from './pacing';
-import { outgoingQuality, sendableMoments } from './privacy/outgoing';
+import { qualityName, sendableMoments } from './privacy/outgoing';
 
 const TOKENS_PER_HALF = 15_000;
 const PERIOD_DAYS = 365;
@@ -37,7 +37,7 @@ export async function writePatternReport(endo: Endo, qualityId: string, signal?:
       }));
     }),
   );
-  const quality = await outgoingQuality(journal, exchange, qualityId);
+  const quality = exchange.hide(await qualityName(journal, qualityId)).text;
   const { reply, demo } = await endo.ask(patternsRoute, { quality, earlier: earlier!, later: later! }, { signal });
 
   const finding = (text: string): string => shorten(exchange.restore(text), PATTERNS.findingLength);

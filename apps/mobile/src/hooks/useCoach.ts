@@ -1,7 +1,8 @@
 import type { CoachMessage } from '@growth-journal/contract';
 import { addMessage, answerMessage, warmUp } from '@growth-journal/endo';
 import { RuleError } from '@growth-journal/journal';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import type { Task } from '@/stores';
 import { useAccount } from './useAccount';
 import { useEndoTask } from './useEndoTask';
@@ -40,5 +41,5 @@ export function useCoach(qualityId: string): Coach {
 export function useWarmEndo(qualityId: string): void {
   const { endo } = useAccount();
   // A failure here comes up again, and is shown, with the first real request.
-  useEffect(() => void warmUp(endo, qualityId).catch(() => undefined), [endo, qualityId]);
+  useFocusEffect(useCallback(() => void warmUp(endo, qualityId).catch(() => undefined), [endo, qualityId]));
 }

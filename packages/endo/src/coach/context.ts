@@ -1,6 +1,5 @@
 import type { Exchange } from '@growth-journal/anonymiser';
 import {
-  COACH,
   evidenceIds,
   LIMITS,
   replaceCitations,
@@ -10,55 +9,17 @@ import {
   type RequestOf,
 } from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
-import {
-  commonTags,
-  dimensionStandings,
-  getRecord,
-  journalSpan,
-  latestWithdrawal,
-  listChildren,
-  listMoments,
-  type Journal,
-} from '@growth-journal/journal';
+import { getRecord, latestWithdrawal, listChildren, type Journal } from '@growth-journal/journal';
 import type { Endo } from '../endo';
-import { outgoingDimension, outgoingCard, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
-import { oldLoopsInARow, tally } from '../scenes/progress';
+import { cardWording, hideCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
+import { outgoingOverview, readGrounding } from './grounding';
+import { searchableMoments } from './lookBack';
 
 type Request = Hidden<RequestOf<typeof coachRoute>>;
 
 const HISTORY_READ = 100;
 const FOCUS_LASTS_MESSAGES = 7;
 const FOCUS_MOMENTS = 15;
-
-async function overviewOf(journal: Journal, exchange: Exchange, qualityId: string): Promise<Request['overview']> {
-  const [quality, standings, span, tags, cards] = await Promise.all([
-    outgoingQuality(journal, exchange, qualityId),
-    dimensionStandings(journal, qualityId, 'endo'),
-    journalSpan(journal, qualityId),
-    commonTags(journal, { qualityId, forEndo: true }, COACH.mostCommonTags),
-    listChildren(journal, 'sceneCard', qualityId),
-  ]);
-  const trying = cards.filter(({ status }) => status === 'trying');
-  return {
-    quality,
-    today: journal.today(),
-    journal: span ? { ...span, momentCount: standings.reduce((sum, own) => sum + own.momentCount, 0) } : undefined,
-    dimensions: standings.map(({ dimension, strength, attention }) => ({
-      ...outgoingDimension(exchange, dimension),
-      strength,
-      needsAttention: attention,
-    })),
-    commonTags: tags.map((tag) => exchange.hideWarily(tag).text),
-    pathsBeingTried: await Promise.all(
-      trying.slice(0, COACH.mostPaths).map(async (card) => {
-        const checkIns = await listChildren(journal, 'checkIn', card.id);
-        const { newPath: tookNewPath, oldLoop } = tally(checkIns);
-        const wording = await outgoingCard(journal, exchange, card);
-        return { ...wording, tookNewPath, oldLoop, oldLoopsInARow: oldLoopsInARow({ card, checkIns }) };
-      }),
-    ),
-  };
-}
 
 /**
  * The thread up to `message`, oldest first. A reply can retell a moment without citing it, so it goes out again only
@@ -91,8 +52,12 @@ export async function prepareCoach(
 ): Promise<{ request: Request; exchange: Exchange }> {
   const { journal } = endo;
   const { qualityId } = message;
-  const history = await historyOf(journal, message);
-  const exchange = await endo.beginExchange(history.filter(({ role }) => role === 'user').map(({ text }) => text));
+  const [history, exchange] = await Promise.all([historyOf(journal, message), endo.beginExchange([message.text])]);
+  // First, so that the people whom the conversation names are known when the moments are hidden.
+  const messages = history.map(({ role, text }) => ({
+    role,
+    text: (role === 'user' ? exchange.hide(text) : exchange.hideWarily(text)).text,
+  }));
 
   const cardId = history
     .slice(-FOCUS_LASTS_MESSAGES)
@@ -100,29 +65,23 @@ export async function prepareCoach(
     .at(-1);
   const card = cardId ? await getRecord(journal, 'sceneCard', cardId) : null;
   const evidence = card ? (await sendableMoments(journal, evidenceIds(card))).slice(-FOCUS_MOMENTS) : [];
-  const [recent, overview] = await Promise.all([
-    listMoments(journal, { qualityId, forEndo: true }, LIMITS.coachMoments),
-    overviewOf(journal, exchange, qualityId),
-  ]);
-  const moments = [...new Map([...evidence, ...recent].map((moment) => [moment.id, moment])).values()]
+  const grounding = await readGrounding(journal, qualityId);
+  const moments = [...new Map([...evidence, ...grounding.recent].map((moment) => [moment.id, moment])).values()]
     .slice(0, LIMITS.coachMoments)
     .sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
 
   const request: Request = {
-    overview,
+    overview: outgoingOverview(exchange, grounding),
     focus: card
       ? {
-          ...(await outgoingCard(journal, exchange, card)),
+          ...hideCard(exchange, await cardWording(journal, card)),
           sourceAliases: evidence
             .filter(({ id }) => card.sourceMomentIds.includes(id))
             .map(({ id }) => exchange.alias(id)),
         }
       : undefined,
     moments: moments.map((moment) => outgoingMoment(exchange, moment)),
-    messages: history.map(({ role, text }) => ({
-      role,
-      text: (role === 'user' ? exchange.hide(text) : exchange.hideWarily(text)).text,
-    })),
+    messages,
   };
   return { request, exchange };
 }
@@ -130,7 +89,7 @@ export async function prepareCoach(
 /** Does a first message's slow parts (word lists, new names, cold caches) while the person decides what to ask. */
 export async function warmUp(endo: Endo, qualityId: string): Promise<void> {
   const exchange = await endo.beginExchange();
-  await overviewOf(endo.journal, exchange, qualityId);
-  const recent = await listMoments(endo.journal, { qualityId, forEndo: true }, LIMITS.coachMoments);
-  for (const moment of recent) outgoingMoment(exchange, moment);
+  const grounding = await readGrounding(endo.journal, qualityId);
+  for (const moment of grounding.recent) outgoingMoment(exchange, moment);
+  await searchableMoments(endo.journal, qualityId);
 }

@@ -1,5 +1,5 @@
-export * from './context';
+export { warmUp } from './context';
 export * from './conversation';
-export * from './lookBack';
+export { lookBack } from './lookBack';
 export * from './openers';
 export * from './thread';

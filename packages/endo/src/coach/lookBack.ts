@@ -1,19 +1,28 @@
 import { LIMITS, type JournalSearch } from '@growth-journal/contract';
-import { searchableTexts, type Reader } from '@growth-journal/journal';
+import { searchableTexts, type Journal, type SearchableText } from '@growth-journal/journal';
 import { scoreTexts } from './bm25';
+import { remembered } from './remembered';
 
 /** People misremember when things happened, so a match outside the dates is marked down, not thrown out. */
 const OUTSIDE_DATES = 0.4;
 /** Inside the dates, a moment that matches no word is still worth more than nothing. */
 const INSIDE_DATES = 1;
 /** People file like with like, so each of the best matches lends its Dimension this much more weight. */
-const DIMENSION_FEEDBACK = { matches: 5, weight: 0.25 };
+const DIMENSION_FEEDBACK = { matches: 5, weight: 0.25, reranked: 500 };
 
 const byScore = (a: { score: number }, b: { score: number }): number => b.score - a.score;
 
+export function searchableMoments(journal: Journal, qualityId: string): Promise<SearchableText[]> {
+  return remembered(journal, `texts ${qualityId}`, () => searchableTexts(journal, { qualityId, forEndo: true }));
+}
+
 /** The ids of the 30 moments that best fit a search, best first. The terms are in the person's own words. */
-export async function lookBack(db: Reader, qualityId: string, { terms, from, to }: JournalSearch): Promise<string[]> {
-  const moments = await searchableTexts(db, { qualityId, forEndo: true });
+export async function lookBack(
+  journal: Journal,
+  qualityId: string,
+  { terms, from, to }: JournalSearch,
+): Promise<string[]> {
+  const moments = await searchableMoments(journal, qualityId);
   const matches = scoreTexts(
     moments.map(([, , , text]) => text),
     terms,
@@ -25,7 +34,8 @@ export async function lookBack(db: Reader, qualityId: string, { terms, from, to 
   const ranked = moments
     .map(([id, day, dimensionId], index) => ({ id, dimensionId, score: scoreOf(day, matches[index]!) }))
     .filter(({ score }) => score > 0)
-    .sort(byScore);
+    .sort(byScore)
+    .slice(0, DIMENSION_FEEDBACK.reranked);
 
   const lifts = new Map<string, number>();
   for (const { dimensionId } of ranked.slice(0, DIMENSION_FEEDBACK.matches)) {

@@ -41,23 +41,28 @@ export function outgoingDimension(
   return { alias: exchange.alias(id), name: exchange.hide(name).text, description: exchange.hide(description).text };
 }
 
-export async function outgoingQuality(db: Reader, exchange: Exchange, qualityId: string): Promise<HiddenText> {
+export async function qualityName(db: Reader, qualityId: string): Promise<string> {
   const quality = await getRecord(db, 'quality', qualityId);
   if (!quality) throw new RuleError('That Quality has been deleted.');
-  return exchange.hide(quality.name).text;
+  return quality.name;
+}
+
+export type CardText<Text = string> = Record<'title' | 'mentalLoop' | 'newPath', Text>;
+
+function mapCardText<Text>({ title, mentalLoop, newPath }: CardText, map: (text: string) => Text): CardText<Text> {
+  return { title: map(title), mentalLoop: map(mentalLoop), newPath: map(newPath) };
 }
 
 /** A card's wording, less whatever echoes a moment that has since been kept from Endo or deleted. */
-export async function outgoingCard(
-  db: Reader,
-  exchange: Exchange,
-  card: SceneCard,
-): Promise<Record<'title' | 'mentalLoop' | 'newPath', HiddenText>> {
+export async function cardWording(db: Reader, card: SceneCard): Promise<CardText> {
   const sendable = await sendableMoments(
     db,
     card.echoes.map(({ momentId }) => momentId),
   );
   const withdrawn = card.echoes.filter(({ momentId }) => !sendable.some(({ id }) => id === momentId));
-  const send = (wording: string): HiddenText => exchange.hideWarily(withoutEchoes(wording, withdrawn)).text;
-  return { title: send(card.title), mentalLoop: send(card.mentalLoop), newPath: send(card.newPath) };
+  return mapCardText(card, (text) => withoutEchoes(text, withdrawn));
+}
+
+export function hideCard(exchange: Exchange, wording: CardText): CardText<HiddenText> {
+  return mapCardText(wording, (text) => exchange.hideWarily(text).text);
 }

@@ -10,7 +10,14 @@ import {
 import { listChildren, listDimensions, momentOutlines } from '@growth-journal/journal';
 import type { Endo } from '../endo';
 import { breathe, mapInSlices } from '../pacing';
-import { outgoingDimension, outgoingCard, outgoingMoment, outgoingQuality, sendableMoments } from '../privacy/outgoing';
+import {
+  outgoingDimension,
+  cardWording,
+  hideCard,
+  outgoingMoment,
+  qualityName,
+  sendableMoments,
+} from '../privacy/outgoing';
 import { chooseMoments } from './selection';
 
 export interface ScenesContext {
@@ -38,7 +45,7 @@ export async function prepareScenes(endo: Endo, qualityId: string): Promise<Scen
   });
   const knownCards = await Promise.all(
     cards.map(async (card) => {
-      const { title, mentalLoop } = await outgoingCard(journal, exchange, card);
+      const { title, mentalLoop } = hideCard(exchange, await cardWording(journal, card));
       return {
         alias: exchange.alias(card.id),
         title,
@@ -49,7 +56,7 @@ export async function prepareScenes(endo: Endo, qualityId: string): Promise<Scen
       };
     }),
   );
-  const quality = await outgoingQuality(journal, exchange, qualityId);
+  const quality = exchange.hide(await qualityName(journal, qualityId)).text;
   const dimensions = (await listDimensions(journal, qualityId)).map((own) => outgoingDimension(exchange, own));
   return { request: { quality, dimensions, knownCards, moments }, exchange, sent, total: outlines.length };
 }

@@ -1,7 +1,7 @@
 import { evidenceIds, LIMITS, MOST_CHECK_INS_SENT, shorten, smallerStepRoute } from '@growth-journal/contract';
 import { listMoments } from '@growth-journal/journal';
 import type { Endo } from '../endo';
-import { outgoingCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
+import { cardWording, hideCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
 import { dayOfCheckIn } from './progress';
 import type { SceneView } from './views';
 
@@ -32,7 +32,7 @@ export async function proposeSmallerStep(
   ]);
   const moments = await sendableMoments(journal, [...wanted].slice(0, LIMITS.coachMoments));
   const request = {
-    card: await outgoingCard(journal, exchange, card),
+    card: hideCard(exchange, await cardWording(journal, card)),
     checkIns: latest.reverse().map((checkIn) => ({
       date: dayOfCheckIn(checkIn),
       outcome: checkIn.outcome,
