@@ -1,3 +1,4 @@
 export * from './labelledJournal';
 export * from './loadAnalysed';
 export * from './signIn';
+export { readJsonLines } from './jsonLines';

@@ -21,5 +21,5 @@ const labelledJournalSchema = storySchema.extend({
 export type LabelledJournal = z.infer<typeof labelledJournalSchema>;
 
 export async function readLabelledJournal(file: string): Promise<LabelledJournal> {
-  return labelledJournalSchema.parse(JSON.parse(await readFile(file, 'utf8')));
+  return labelledJournalSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(file))));
 }

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import { explain } from './jsonLines';
 import type { Report, SuiteOptions } from './report';
 import { anonymiserSuite } from './suites/anonymiser';
 import { coachSuite } from './suites/coach';
@@ -38,6 +38,6 @@ try {
     if (values.json) console.log(JSON.stringify(raw));
   }
 } catch (error) {
-  console.error(doing + (error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message));
+  console.error(doing + explain(error));
   process.exitCode = 1;
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { createAnonymiser, loadLexicon, wordsOf } from '@growth-journal/anonymiser';
 import { z } from 'zod';
+import { readJsonLines } from '../jsonLines';
+import type { Report } from '../report';
 
 const lineSchema = z.object({
   text: z.string(),
@@ -19,16 +20,13 @@ function percent(part: number, whole: number): string {
 }
 
 /** Scores each line alone, with no profile and nothing learned: the hardest case for the anonymiser. */
-export async function anonymiserSuite(
-  file: string,
-): Promise<{ rows: Record<string, string | number>[]; raw: unknown }> {
+export async function anonymiserSuite(file: string): Promise<Report> {
   const lexicon = await loadLexicon();
-  const lines = (await readFile(file, 'utf8')).split('\n').filter((line) => line.trim());
+  const lines = readJsonLines(file, lineSchema);
   const secretsSeen: { kind: string; failed: boolean }[] = [];
   const otherWords: { failed: boolean }[] = [];
 
-  const raw = lines.map((line) => {
-    const { text, secrets } = lineSchema.parse(JSON.parse(line));
+  const raw = lines.map(({ text, secrets }) => {
     const anonymiser = createAnonymiser({ lexicon, profile: { displayName: '', email: '' }, rules: [] });
     const { spans } = anonymiser.begin(randomUUID).hide(text);
     const visible = spans.reduce(

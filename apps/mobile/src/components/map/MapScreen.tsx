@@ -1,12 +1,34 @@
 import type { Quality } from '@growth-journal/contract';
+import type { DimensionStanding } from '@growth-journal/journal';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Button, Card, ListRow, Loaded, Screen, Text } from '@/components/ui';
 import { useStandings } from '@/hooks';
 import { openDimension } from '@/lib/navigation';
 import { Bubbles } from './Bubbles';
 import { Legend } from './Legend';
 import { describeStanding } from './standing';
+
+/** Drawn a frame after the bubbles, which are what the person is waiting for. */
+function StandingList({ standings }: { standings: DimensionStanding[] }): ReactElement | null {
+  const listed = useDeferredValue<DimensionStanding[] | null>(standings, null);
+  return (
+    listed && (
+      <Card variant="rows">
+        {listed.map((standing) => (
+          <ListRow
+            key={standing.dimension.id}
+            icon={standing.attention ? 'alert-circle-outline' : 'leaf-outline'}
+            tone={standing.attention ? 'amber' : 'green'}
+            label={standing.dimension.name}
+            value={describeStanding(standing)}
+            onPress={() => openDimension(standing.dimension.id)}
+          />
+        ))}
+      </Card>
+    )
+  );
+}
 
 export function MapScreen({ quality }: { quality: Quality }): ReactElement {
   return (
@@ -26,18 +48,7 @@ export function MapScreen({ quality }: { quality: Quality }): ReactElement {
               <Bubbles standings={standings} />
               <Legend />
             </Card>
-            <Card variant="rows">
-              {standings.map((standing) => (
-                <ListRow
-                  key={standing.dimension.id}
-                  icon={standing.attention ? 'alert-circle-outline' : 'leaf-outline'}
-                  tone={standing.attention ? 'amber' : 'green'}
-                  label={standing.dimension.name}
-                  value={describeStanding(standing)}
-                  onPress={() => openDimension(standing.dimension.id)}
-                />
-              ))}
-            </Card>
+            <StandingList standings={standings} />
           </>
         )}
       </Loaded>
