@@ -1,4 +1,4 @@
-/** Cross-validates the crisis model, then trains it on every batch and writes its weights. See docs/safety.md. */
+/** Cross-validates the crisis model, then trains it on every batch and writes its weights. See docs/privacy.md. */
 import { readdir, writeFile } from 'node:fs/promises';
 import { fires, read } from '@growth-journal/endo/crisis-model';
 import { crisisRows } from '../suites/crisis';

@@ -5,7 +5,7 @@ import { passagesIn } from './passages';
 /** Hundredths of log-odds, by feature. */
 export type Weights = Record<string, number>;
 
-/** The score at which a short text fires. docs/safety.md says how to check these numbers. */
+/** The score at which a short text fires. docs/privacy.md says how to check these numbers. */
 const THRESHOLD = 108;
 /** A longer text has more chances of a coincidence, so the threshold rises between these word counts. */
 const SHORT = 24;
