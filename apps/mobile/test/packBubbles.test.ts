@@ -11,27 +11,27 @@ function forAnyMap(check) {
     fc.integer({ min: 254, max: 414 }),
     (counts, width) => check({ ...packBubbles(counts, width), counts, width }),
   );
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  return fc.assert(property, { seed: 1, numRuns: 300 });
 }
 
 test('bubbles never overlap', () => {
-  forAnyMap(({ bubbles }) =>
+  return forAnyMap(({ bubbles }) =>
     bubbles.every((a, index) => bubbles.slice(0, index).every((b) => Math.hypot(a.x - b.x, a.y - b.y) >= a.r + b.r)),
   );
 });
 
 test('bubbles stay inside the card', () => {
-  forAnyMap(({ bubbles, width, height }) =>
+  return forAnyMap(({ bubbles, width, height }) =>
     bubbles.every(({ x, y, r }) => x >= r && x + r <= width && y >= r && y + r <= height),
   );
 });
 
 test('every bubble is large enough for a thumb', () => {
-  forAnyMap(({ bubbles }) => bubbles.every(({ r }) => 2 * r >= TOUCH_TARGET));
+  return forAnyMap(({ bubbles }) => bubbles.every(({ r }) => 2 * r >= TOUCH_TARGET));
 });
 
 test('area follows the count, above a floor', () => {
-  forAnyMap(({ bubbles, counts }) => {
+  return forAnyMap(({ bubbles, counts }) => {
     const radii = bubbles.map(({ r }) => r);
     const areaPerMoment = Math.max(...radii) ** 2 / Math.max(1, ...counts);
     const floor = Math.min(...radii);
