@@ -19,6 +19,11 @@ export function instantAt(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
+/** The UTC day of that time. */
+export function dayAt(epochMs: number): Day {
+  return instantAt(epochMs).slice(0, 10) as Day;
+}
+
 /** A stamp that outranks `previous`, whatever the clock says. */
 export function stampAfter(previous: string | null, nowMs = 0): string {
   return instantAt(Math.max(nowMs, previous ? Date.parse(previous) + 1 : 0));
@@ -26,3 +31,8 @@ export function stampAfter(previous: string | null, nowMs = 0): string {
 
 /** Minutes east of UTC where something was written, which fixes its calendar day. */
 export const utcOffsetSchema = z.int().min(-840).max(840).default(0);
+
+/** Lets taps, keys, drawing and requests just started through, in the middle of long work. */
+export function yieldThread(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -1,10 +1,8 @@
-import { DAY_MS, type Day } from '@growth-journal/contract';
+import { DAY_MS, dayAt, type Day } from '@growth-journal/contract';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
-
-const dayAt = (epochMs: number): Day => new Date(epochMs).toISOString().slice(0, 10) as Day;
 
 /** The calendar day of an instant at a place `utcOffset` minutes east of UTC. */
 export function dayOf(instant: string | number, utcOffset: number): Day {

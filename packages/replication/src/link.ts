@@ -27,8 +27,3 @@ export function startExchange<Reply extends ServerState>(
   exchange.catch(() => undefined);
   return exchange;
 }
-
-/** Lets the request just started get under way, and taps and keys be handled, before the next write. */
-export function yieldThread(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}

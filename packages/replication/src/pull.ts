@@ -1,6 +1,6 @@
-import type { PullReply } from '@growth-journal/contract';
+import { yieldThread, type PullReply } from '@growth-journal/contract';
 import { positionAfter, syncPosition, takePage, type Exchange } from '@growth-journal/journal';
-import { startExchange, yieldThread, type Link } from './link';
+import { startExchange, type Link } from './link';
 
 /** Pulls to the end. The next page is on its way while the device stores this one. */
 export async function pullAll(link: Link): Promise<void> {

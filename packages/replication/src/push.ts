@@ -1,6 +1,6 @@
-import type { PushReply } from '@growth-journal/contract';
+import { yieldThread, type PushReply } from '@growth-journal/contract';
 import { nextBatch, outbox, positionAfter, settlePush, syncPosition, type Exchange } from '@growth-journal/journal';
-import { startExchange, yieldThread, type Link } from './link';
+import { startExchange, type Link } from './link';
 
 /** Pushes what is unsynced now. One request is in flight at a time, while the device stores and reads around it. */
 export async function pushAll(link: Link): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, instantAt, LIMITS } from '@growth-journal/contract';
+import { DAY_MS, dayAt, instantAt, LIMITS } from '@growth-journal/contract';
 import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../http/ApiError';
 import type { Database } from './database';
@@ -18,7 +18,7 @@ const TICKET_LIFE_MS = 5 * 60_000;
 
 /** Counts a call in one statement, so that calls at the same instant cannot pass the cap together. */
 export async function reserveCoachCall(db: Database, userId: string, now: number): Promise<CoachCall> {
-  const day = instantAt(now).slice(0, 10);
+  const day = dayAt(now);
   const [counted] = await db
     .insert(coachCalls)
     .values({ subject: subjectOf(userId), day, calls: 1 })

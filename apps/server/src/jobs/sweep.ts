@@ -1,4 +1,4 @@
-import { DAY_MS, instantAt } from '@growth-journal/contract';
+import { DAY_MS, dayAt } from '@growth-journal/contract';
 import { and, eq, lt, lte, notExists, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ServerContext } from '../context';
@@ -31,7 +31,7 @@ export async function sweep(db: Database, now: number): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, now));
   await db.delete(lookBackTickets).where(lte(lookBackTickets.expiresAt, now));
   await db.delete(rateWindows).where(lte(rateWindows.endsAt, now));
-  await db.delete(coachCalls).where(lt(coachCalls.day, instantAt(now).slice(0, 10)));
+  await db.delete(coachCalls).where(lt(coachCalls.day, dayAt(now)));
 }
 
 /** Sweeps now and every hour. Returns the way to stop. */

@@ -2,6 +2,7 @@ import type { Exchange, Hiding } from '@growth-journal/anonymiser';
 import {
   evidenceIds,
   SCENES,
+  yieldThread,
   type Hidden,
   type Moment,
   type RequestOf,
@@ -9,7 +10,7 @@ import {
 } from '@growth-journal/contract';
 import { listChildren, listDimensions, momentOutlines } from '@growth-journal/journal';
 import type { Endo } from '../endo';
-import { breathe, mapInSlices } from '../pacing';
+import { mapInSlices } from '../pacing';
 import {
   outgoingDimension,
   cardWording,
@@ -34,7 +35,7 @@ export async function prepareScenes(endo: Endo, qualityId: string): Promise<Scen
   const cards = await listChildren(journal, 'sceneCard', qualityId, SCENES.mostKnownCards);
   const exchange = await endo.beginExchange(cards.map(({ notMeReason }) => notMeReason ?? ''));
   const outlines = await momentOutlines(journal, { qualityId, forEndo: true });
-  await breathe();
+  await yieldThread();
   const chosenIds = chooseMoments(outlines, new Set(cards.flatMap(evidenceIds))).map(({ id }) => id);
 
   const sent: ScenesContext['sent'] = new Map();

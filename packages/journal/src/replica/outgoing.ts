@@ -1,6 +1,6 @@
 import { SYNC_LIMITS, type PushReply, type SyncRecord } from '@growth-journal/contract';
 import type { Journal, Reader } from '../store';
-import { IN_LIST, queryJson } from '../store/sql';
+import { IN_LIST } from '../store/sql';
 import { takeRecords } from './incoming';
 import { recordExchange, type Exchange } from './state';
 
@@ -10,19 +10,24 @@ export interface Batch {
   lastRevision: number;
 }
 
+interface Outbox {
+  count: number;
+  rejected: number;
+  lastRevision: number;
+}
+
 export const UNSYNCED = `sync_state <> 'synced'`;
 
 /** With the record that crosses it, a request still fits the 1 MB that many proxies allow. */
 const BATCH_BYTES = 700_000;
 
 /** What waits to be pushed. `count` includes the `rejected`, which every sync offers again. */
-export async function outbox(db: Reader): Promise<{ count: number; rejected: number; lastRevision: number }> {
-  return queryJson(
-    db,
-    `SELECT json_object('count', count(*), 'rejected', count(rejection), 'lastRevision', coalesce(max(revision), 0))
+export async function outbox(db: Reader): Promise<Outbox> {
+  const [row] = await db.query<Outbox>(
+    `SELECT count(*) AS count, count(rejection) AS rejected, coalesce(max(revision), 0) AS lastRevision
      FROM records WHERE ${UNSYNCED}`,
-    [],
   );
+  return row!;
 }
 
 /** The next unsynced records in the order they were written, so that a parent's delete follows its children's. */

@@ -37,9 +37,3 @@ export async function replaceRows(db: Reader, target: string, rows: SqlValue[][]
 
 /** Matches any of a list that is passed as one JSON parameter. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
-
-/** Runs a query that yields one JSON value: much faster than many rows across the browser's worker boundary. */
-export async function queryJson<Value>(db: Reader, sql: string, params: SqlValue[]): Promise<Value> {
-  const [row] = await db.query<Record<string, string>>(sql, params);
-  return JSON.parse(Object.values(row!)[0]!) as Value;
-}
