@@ -24,17 +24,26 @@ export class App {
     return this.page.getByText(text).filter({ visible: true });
   }
 
+  /**
+   * Clicks, then lets React finish. A screen changes in a transition after the click, and a step that began before
+   * then would hold on to the old screen's control of the same name.
+   */
+  async press(control: Locator): Promise<void> {
+    await control.click();
+    await this.page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
+  }
+
   tap(name: string | RegExp): Promise<void> {
-    return this.button(name).click();
+    return this.press(this.button(name));
   }
 
   /** Taps a button of the dialog or sheet in front. */
   answer(name: string): Promise<void> {
-    return this.role('dialog').last().getByRole('button', { name, exact: true }).click();
+    return this.press(this.role('dialog').last().getByRole('button', { name, exact: true }));
   }
 
   async goTo(...tabs: string[]): Promise<void> {
-    for (const tab of tabs) await this.role('tab', tab).click();
+    for (const tab of tabs) await this.press(this.role('tab', tab));
   }
 
   /** Has the stand-in sign-in take this browser for the person called `name`. */
@@ -81,6 +90,10 @@ export class App {
   /** A moment's row, by some of its words. */
   row(words: string): Locator {
     return this.page.getByRole('button').filter({ hasText: words });
+  }
+
+  tapRow(words: string): Promise<void> {
+    return this.press(this.row(words));
   }
 
   async say(message: string): Promise<void> {

@@ -39,7 +39,7 @@ test('acceptance 3: Reflect refuses empty text, and resistance stays within 1 to
   await expect(slider).toHaveAttribute('aria-valuenow', '10');
 
   await app.field('What happened?').fill('Asked for the raise');
-  await app.role('radio', 'Habit slip').click();
+  await app.press(app.role('radio', 'Habit slip'));
   await app.field('Tags').fill('work,  Work, #work #money');
   await app.tap('Save');
   await expect(app.text('Resistance 10 of 10')).toBeVisible();
@@ -112,7 +112,7 @@ test('acceptance 8: a Dimension quiet for 15 days is outlined, and opens its cha
   await expect(bubble('Speaking Up')).toHaveAccessibleName(/72 strength, 1 moment. Needs attention/);
   await expect(bubble('Speaking Up').locator('circle[stroke]')).toHaveCount(1);
   await expect(bubble('Owning My Work').locator('circle[stroke]')).toHaveCount(0);
-  await bubble('Speaking Up').click();
+  await app.press(bubble('Speaking Up'));
   await expect(app.role('img', 'Strength by week: from 72 to 72')).toBeVisible();
   await expect(app.role('img', 'Resistance by week: from 3 to 3')).toBeVisible();
   await expect(app.row('meeting number 0')).toBeVisible();
@@ -121,7 +121,7 @@ test('acceptance 8: a Dimension quiet for 15 days is outlined, and opens its cha
 test('acceptance 9: a deleted moment does not return after a reinstall', async ({ app, open, otherDevice }) => {
   await open(story(2));
   await app.goTo('Moments');
-  await app.row('number 0').click();
+  await app.tapRow('number 0');
   await app.tap('Delete');
   await app.answer('Delete');
   await expect(app.row('Kept quiet')).toHaveText([/number 1/]);
@@ -132,7 +132,7 @@ test('acceptance 9: a deleted moment does not return after a reinstall', async (
 test('acceptance 10: an edit on one device shows on the other', async ({ app, open, otherDevice }) => {
   await open(story(1));
   const other = await otherDevice();
-  await app.row('Kept quiet').click();
+  await app.tapRow('Kept quiet');
   await app.tap('Edit');
   await app.field('What happened?').fill('Spoke up after all');
   const pushed = app.page.waitForResponse('**/sync/push');

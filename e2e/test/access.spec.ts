@@ -25,7 +25,7 @@ async function tour(app, look) {
   await visit('Reflect', () => app.tap('Reflect'), app.role('slider'));
   await visit('Moments', () => app.goTo('Moments'), app.row('bronwen asked if'), stay);
   await visit('Filter', () => app.tap(/^Type:/), app.role('radio', 'Win'), cancel);
-  await visit('Moment', () => app.row('bronwen asked if').click(), app.text('Privacy'), stay);
+  await visit('Moment', () => app.tapRow('bronwen asked if'), app.text('Privacy'), stay);
   await visit('What Endo sees', () => app.tap(/^What Endo sees/), app.role('link', 'asked'));
   await visit('Confirmation', () => app.tap('Delete'), app.role('dialog'), cancel);
   await app.tap('Back');
@@ -44,7 +44,7 @@ async function tour(app, look) {
     () => app.answer('Start trying'),
   );
   for (let slip = 0; slip < 3; slip++) await app.tap('Old loop');
-  await visit('Scene', () => app.row('Mental Loop').click(), app.button('Make the step smaller'), stay);
+  await visit('Scene', () => app.tapRow('Mental Loop'), app.button('Make the step smaller'), stay);
   await visit('Edit card', () => app.tap('Edit card'), app.field('Title'));
   await app.tap('Back');
   await visit('Settings', () => app.tap('Settings'), app.button('Sync now'), stay);

@@ -13,7 +13,7 @@ test('Moments is paged, searched and filtered', async ({ app, open, page }) => {
 
   const filter = async (name, option) => {
     await app.tap(new RegExp(`^${name}:`));
-    await app.role('radio', option).click();
+    await app.press(app.role('radio', option));
   };
   await app.role('searchbox').fill('GUSTAVO');
   await expect(app.row('gustavo')).toHaveCount(4);
@@ -61,7 +61,7 @@ test('Qualities are added, switched, archived, restored and deleted', async ({ a
   await app.tap('Add a Quality');
   await app.startQuality('Patience');
   await expect(app.text('Capture your first moment')).toBeVisible();
-  await app.role('radio', 'Confidence').click();
+  await app.press(app.role('radio', 'Confidence'));
   await expect(app.row('Kept quiet')).toBeVisible();
 
   const manage = async (quality, action) => {
@@ -74,6 +74,7 @@ test('Qualities are added, switched, archived, restored and deleted', async ({ a
   await expect(app.button(/^Patience/)).toContainText('Growing now');
   await manage('Patience', 'Delete Quality');
   await app.answer('Delete');
+  await expect(app.role('heading', 'Settings')).toBeVisible();
   await app.tap('Back');
   await expect(app.role('heading', 'Welcome')).toBeVisible();
   await app.tap('Settings');
@@ -91,7 +92,7 @@ test('deleting a Dimension asks where its moments go, and the last one stays', a
   await expect(app.text('Move its 2 moments to')).toBeVisible();
   await app.answer('Delete');
   await expect(app.role('alert')).toContainText('Choose where');
-  await app.role('radio', 'Owning My Work').click();
+  await app.press(app.role('radio', 'Owning My Work'));
   await app.answer('Delete');
   await expect(app.button('Delete Speaking Up')).toHaveCount(0);
   await app.tap('Delete Owning My Work');
@@ -116,7 +117,7 @@ test('pattern reports are listed, readable offline and deletable', async ({ app,
   }
   await app.setOffline(true);
   await expect(app.text('Endo needs a connection')).toBeVisible();
-  await app.button('Delete report').first().click();
+  await app.press(app.button('Delete report').first());
   await app.answer('Delete');
   await expect(app.role('article')).toHaveText([/Repeated words.+Avoided topics.+Shifts.*Before: .+After: /]);
 });

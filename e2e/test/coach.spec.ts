@@ -16,7 +16,7 @@ test('Endo looks back past the latest 30 moments, and its chip opens the moment 
   await expect(app.text('Looking back through your journal')).toBeVisible();
   held.release();
 
-  await app.role('link', /^Moment of/).click();
+  await app.press(app.role('link', /^Moment of/));
   await expect(app.text(/gustavo/)).toBeVisible();
   await app.tap('Delete');
   await app.answer('Delete');
@@ -125,7 +125,7 @@ test('messages can be copied, deleted and cleared, and history is paged', async 
   }).toPass();
 
   const actOn = (text) =>
-    app.role('article').filter({ hasText: text }).getByRole('button', { name: 'Message actions' }).click();
+    app.press(app.role('article').filter({ hasText: text }).getByRole('button', { name: 'Message actions' }));
   await actOn('Turn 0.');
   await app.answer('Copy');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Turn 0.');

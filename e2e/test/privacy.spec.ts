@@ -18,10 +18,7 @@ test('no person, profile detail or id reaches any AI route', async ({ app, page 
   await expect(app.text('Analysis pending')).toHaveCount(0);
 
   await app.goTo('Map');
-  await app
-    .button(/^Boundaries/)
-    .first()
-    .click();
+  await app.press(app.button(/^Boundaries/).first());
   await app.tap('Edit Dimension');
   await app.field('Description').fill('Saying no to bronwen');
   await app.answer('Done');
@@ -74,14 +71,14 @@ test('What Endo sees is what is sent, and word rules steer it on every device', 
 }) => {
   await open(story(0));
   await app.capture('Told Priya about the hospital');
-  await app.row('Told Priya').click();
+  await app.tapRow('Told Priya');
   await app.tap(/^What Endo sees/);
   await expect(app.text('Told [PERSON1] about the hospital')).toBeVisible();
   await expect.poll(() => gemini.requests[0]?.data.items[0].text).toBe('Told [PERSON1] about the hospital');
 
-  await app.role('link', 'hospital').first().click();
+  await app.press(app.role('link', 'hospital').first());
   await app.answer('Always hide');
-  await app.role('link', '[PERSON1]').click();
+  await app.press(app.role('link', '[PERSON1]'));
   await app.answer('Never hide');
   await expect(app.text('Told Priya about the [WORD1]')).toBeVisible();
   await app.tap('Back');
@@ -100,7 +97,7 @@ test('What Endo sees is what is sent, and word rules steer it on every device', 
 test('Keep from Endo holds from Quick Capture, from Reflect and afterwards', async ({ app, open, page }) => {
   const requests = recordAiRequests(page);
   await open(story([{ text: 'Secret three' }, ...Array(10).fill({})]));
-  const keep = () => app.role('checkbox', /^Keep from Endo/).click();
+  const keep = () => app.press(app.role('checkbox', /^Keep from Endo/));
 
   await app.tap('Quick Capture');
   await app.field('What just happened?').fill('Secret one');
@@ -113,7 +110,7 @@ test('Keep from Endo holds from Quick Capture, from Reflect and afterwards', asy
   await app.tap('Save');
   await expect(app.text('Kept from Endo')).toBeVisible();
   await app.tap('Back');
-  await app.row('Secret three').click();
+  await app.tapRow('Secret three');
   await keep();
   await app.tap('Back');
   await app.capture('An open one');

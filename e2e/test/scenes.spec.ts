@@ -15,9 +15,9 @@ test('find, read the evidence, try, check in offline, restart, shrink the step, 
   await findCard(app);
   await expect(app.text('Endo read all 90 moments')).toBeVisible();
 
-  await app.row('Mental Loop').click();
+  await app.tapRow('Mental Loop');
   await expect(app.text('What I tell myself')).toBeVisible();
-  await app.row('“bronwen rang needing someone').click();
+  await app.tapRow('“bronwen rang needing someone');
   await expect(app.text('i slammed every cupboard after')).toBeVisible();
   await app.tap('Back');
 
@@ -35,12 +35,12 @@ test('find, read the evidence, try, check in offline, restart, shrink the step, 
   await app.tap('Old loop');
   await app.tap('Quick Capture');
   await app.field('What just happened?').fill('said yes to the bake sale');
-  await app.role('radio', 'Old loop').click();
+  await app.press(app.role('radio', 'Old loop'));
   await app.answer('Save');
   await expect(app.button('Make the step smaller')).toBeDisabled();
 
   await app.restart();
-  await app.row('then I say let me check').click();
+  await app.tapRow('then I say let me check');
   await expect(app.text('New path 0 of 3 times')).toBeVisible();
   await app.setOffline(false);
   await app.tap('Make the step smaller');
@@ -111,7 +111,7 @@ test('a reply in the bare shape shows, and a second path gets a gentle word', as
   await app.goTo('Endo', 'Scenes');
   await app.tap('Find scenes');
   await expect(app.role('article')).toHaveText([/Waiting.*Seen in 3 moments/, /Shrinking.*Seen in 5 moments/]);
-  await app.button('Try this path').first().click();
+  await app.press(app.button('Try this path').first());
   await app.answer('Start trying');
   await expect(app.button('Try this path')).toHaveCount(1);
   await app.tap('Try this path');
@@ -121,7 +121,7 @@ test('a reply in the bare shape shows, and a second path gets a gentle word', as
 test('a card can be edited, talked through, rejected with a reason and deleted', async ({ app, open, gemini }) => {
   await open(story(8));
   await findCard(app);
-  await app.row('Mental Loop').click();
+  await app.tapRow('Mental Loop');
   await app.tap('Edit card');
   await app.field('Title').fill('Going quiet');
   await app.tap('Save');
@@ -132,7 +132,7 @@ test('a card can be edited, talked through, rejected with a reason and deleted',
   expect(gemini.requests.at(-1).data.focus).toMatchObject({ title: 'Going quiet', sourceAliases: { length: 5 } });
 
   await app.goTo('Scenes');
-  await app.row('Mental Loop').click();
+  await app.tapRow('Mental Loop');
   await app.tap(/^Not me/);
   await app.field('In your words').fill('I choose to listen');
   await app.answer('Archive card');
@@ -143,7 +143,7 @@ test('a card can be edited, talked through, rejected with a reason and deleted',
   ]);
 
   await app.tap('Show archived (1)');
-  await app.row('Mental Loop').click();
+  await app.tapRow('Mental Loop');
   await app.tap('Delete card');
   await app.answer('Delete');
   await expect(app.text('What do you keep doing?')).toBeVisible();

@@ -4,7 +4,7 @@ test('drafts come back after closing, Back and a kill', async ({ app, open, page
   await open(story(0));
   await app.tap('Quick Capture');
   await app.field('What just happened?').pressSequentially('Half a thought');
-  await app.role('radio', 'Owning My Work').click();
+  await app.press(app.role('radio', 'Owning My Work'));
   await page.keyboard.press('Escape');
   await app.tap('Reflect');
   await app.field('What happened?').fill('Half a reflection');
@@ -105,7 +105,7 @@ test('analysis gives up after its retries, and can be retried one by one or all 
     await expect(app.text('2 moments could not be analysed')).toBeVisible({ timeout: 700 });
   }).toPass();
   delete gemini.scripts.analyse;
-  await app.row('First try').click();
+  await app.tapRow('First try');
   await app.tap('Retry analysis');
   await expect(app.text(/^Analysed$/)).toBeVisible();
   await app.tap('Back');
