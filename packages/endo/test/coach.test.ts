@@ -139,6 +139,22 @@ describe('what was withdrawn does not go out again', () => {
     expect(JSON.stringify([lastSent().moments, lastSent().overview])).not.toMatch(/hope|rose|hill/i);
   });
 
+  test('a look-back heeds what was withdrawn or hidden while Endo chose its search', async () => {
+    const { id } = await stack.write('I hid in the stationery cupboard', { tags: ['cupboard'] });
+    await stack.write('Waited at the hospital');
+    await say('Hi', { text: 'You wrote "the stationery cupboard".' });
+    stack.gemini.scripts.coach = async ({ data }) => {
+      if (data.searched) return { answer: { text: 'Well.' } };
+      await setKeptFromEndo(stack.journal, id, true);
+      await setWordRule(stack.journal, 'hospital', true);
+      return { answer: { search: { terms: ['hid', 'hospital'] } } };
+    };
+    const message = await addMessage(stack.journal, { qualityId: stack.qualityId, text: 'And the hospital?' });
+    await answerMessage(stack.endo, message);
+    expect(lastSent().moments).toMatchObject([{ text: 'Waited at the [WORD1]' }]);
+    expect(JSON.stringify(lastSent())).not.toMatch(/cupboard|hospital/);
+  });
+
   test('a new word rule covers earlier messages', async () => {
     await say('The hospitals again', { text: 'The hospital is hard.' });
     await setWordRule(stack.journal, 'Hospital', true);

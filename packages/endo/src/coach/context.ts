@@ -6,16 +6,23 @@ import {
   type CoachMessage,
   type coachRoute,
   type Hidden,
+  type Moment,
   type RequestOf,
+  type SceneCard,
 } from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
 import { getRecord, latestWithdrawal, listChildren, type Journal } from '@growth-journal/journal';
 import type { Endo } from '../endo';
 import { cardWording, hideCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
-import { outgoingOverview, readGrounding } from './grounding';
+import { outgoingOverview, readGrounding, type Grounding } from './grounding';
 import { searchableMoments } from './lookBack';
 
 type Request = Hidden<RequestOf<typeof coachRoute>>;
+
+export interface CoachContext {
+  request: Request;
+  exchange: Exchange;
+}
 
 const HISTORY_READ = 100;
 const FOCUS_LASTS_MESSAGES = 7;
@@ -46,10 +53,20 @@ async function historyOf(journal: Journal, message: CoachMessage): Promise<Coach
   return [...standing, message];
 }
 
+/** Oldest first. The evidence of a card being talked through crowds out the oldest. */
+async function latestMoments(journal: Journal, { recent }: Grounding, card: SceneCard | null): Promise<Moment[]> {
+  const evidence = card ? (await sendableMoments(journal, evidenceIds(card))).slice(-FOCUS_MOMENTS) : [];
+  return [...new Map([...evidence, ...recent].map((moment) => [moment.id, moment])).values()]
+    .slice(0, LIMITS.coachMoments)
+    .sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
+}
+
+/** With `foundIds`, a look-back's moments take the place of the latest. */
 export async function prepareCoach(
   endo: Endo,
   message: CoachMessage,
-): Promise<{ request: Request; exchange: Exchange }> {
+  foundIds?: readonly string[],
+): Promise<CoachContext> {
   const { journal } = endo;
   const { qualityId } = message;
   const [history, exchange] = await Promise.all([historyOf(journal, message), endo.beginExchange([message.text])]);
@@ -64,18 +81,15 @@ export async function prepareCoach(
     .flatMap(({ sceneCardId }) => sceneCardId ?? [])
     .at(-1);
   const card = cardId ? await getRecord(journal, 'sceneCard', cardId) : null;
-  const evidence = card ? (await sendableMoments(journal, evidenceIds(card))).slice(-FOCUS_MOMENTS) : [];
   const grounding = await readGrounding(journal, qualityId);
-  const moments = [...new Map([...evidence, ...grounding.recent].map((moment) => [moment.id, moment])).values()]
-    .slice(0, LIMITS.coachMoments)
-    .sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
+  const moments = await (foundIds ? sendableMoments(journal, foundIds) : latestMoments(journal, grounding, card));
 
   const request: Request = {
     overview: outgoingOverview(exchange, grounding),
     focus: card
       ? {
           ...hideCard(exchange, await cardWording(journal, card)),
-          sourceAliases: evidence
+          sourceAliases: moments
             .filter(({ id }) => card.sourceMomentIds.includes(id))
             .map(({ id }) => exchange.alias(id)),
         }

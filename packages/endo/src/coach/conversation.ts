@@ -1,4 +1,3 @@
-import type { Exchange } from '@growth-journal/anonymiser';
 import {
   boundedText,
   citation,
@@ -15,8 +14,7 @@ import { checked, getRecords, listChildren, type Journal, type Transaction } fro
 import { RemoteError } from '@growth-journal/remote';
 import { showsRisk } from '../crisis';
 import type { Endo } from '../endo';
-import { outgoingMoment, sendableMoments } from '../privacy/outgoing';
-import { prepareCoach } from './context';
+import { prepareCoach, type CoachContext } from './context';
 import { lookBack } from './lookBack';
 
 type Reply = ReplyOf<typeof coachRoute>;
@@ -55,14 +53,10 @@ export async function addMessage(
 }
 
 /** The reply in the person's own names, with ids for aliases. A cited moment with no place in the text goes last. */
-function restored(
-  reply: Reply,
-  exchange: Exchange,
-  sent: readonly { alias: string }[],
-): Pick<CoachMessage, 'text' | 'citedMomentIds'> {
+function restored(reply: Reply, { request, exchange }: CoachContext): Pick<CoachMessage, 'text' | 'citedMomentIds'> {
   const cited = new Set<string>();
   const cite = (alias: string): string => {
-    const id = sent.some((moment) => moment.alias === alias) && exchange.idOf(alias);
+    const id = request.moments.some((moment) => moment.alias === alias) && exchange.idOf(alias);
     if (id) cited.add(id);
     return id ? citation(id) : '';
   };
@@ -89,18 +83,17 @@ export async function answerMessage(
   const { id, qualityId } = message;
   const askedAt = instantAt(journal.stampNow());
   try {
-    const { request, exchange } = await prepareCoach(endo, message);
-    let { moments } = request;
-    let { reply, demo } = await endo.ask(coachRoute, request);
+    let context = await prepareCoach(endo, message);
+    let { reply, demo } = await endo.ask(coachRoute, context.request);
     if (reply.lookBack) {
       onLookBack?.();
       const { search, ticket } = reply.lookBack;
-      const terms = search.terms.map((term) => exchange.restore(term));
-      const found = await sendableMoments(journal, await lookBack(journal, qualityId, { ...search, terms }));
-      moments = found.map((moment) => outgoingMoment(exchange, moment));
-      ({ reply, demo } = await endo.ask(coachRoute, { ...request, moments, lookBackTicket: ticket }));
+      const terms = search.terms.map((term) => context.exchange.restore(term));
+      // Prepared anew, since the person may have withdrawn a moment or hidden a word while Endo was thinking.
+      context = await prepareCoach(endo, message, await lookBack(journal, qualityId, { ...search, terms }));
+      ({ reply, demo } = await endo.ask(coachRoute, { ...context.request, lookBackTicket: ticket }));
     }
-    const answer = { ...restored(reply, exchange, moments), risk: reply.risk, demo, askedAt };
+    const answer = { ...restored(reply, context), risk: reply.risk, demo, askedAt };
     await journal.write(async (tx) => {
       if (!(await setStatus(tx, id, 'sent'))) return;
       // An id made from the message's means that a retry, even on another device, cannot leave two replies.
