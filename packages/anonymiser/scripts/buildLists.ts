@@ -12,8 +12,10 @@ import tlds from 'tlds' with { type: 'json' };
 import { pack } from '../src/lexicon/packing';
 
 const SURNAMES_READ = 2500;
-const GERMAN_WORDS = 8000;
-const SPANISH_WORDS = 7000;
+const SPANISH_WORDS = 16000;
+const GERMAN_WORDS = 14000;
+/** A language's own word ranks this much higher there than in English. A character's name does not. */
+const OWN_WORD_LEAD = 4;
 const LATIN = /^[a-z']{2,}$/;
 const SPACED_SCRIPTS = /^[\u0370-\u06ff]{3,}$/; // Greek, Cyrillic, Armenian, Hebrew and Arabic
 
@@ -24,6 +26,12 @@ const ranks = (words: readonly string[]): Map<string, number> => new Map(words.m
 function without(words: readonly string[], ...others: (readonly string[])[]): string[] {
   const unwanted = new Set(others.flat());
   return words.filter((word) => !unwanted.has(word));
+}
+
+/** A model-written list in words/, whose first line says what it holds. */
+function own(list: string, shape = LATIN): string[] {
+  const text = readFileSync(new URL(`../words/${list}.txt`, import.meta.url), 'utf8');
+  return fold(text.replace(/^#.*/, '').split(/\s+/), shape);
 }
 
 /** SCOWL's levels run from 10, the commonest words, upwards. */
@@ -59,11 +67,18 @@ function placesAndLanguages(): string[] {
   ]);
 }
 
-const commonWords = scowl(10, 20);
-const everydayWords = [...commonWords, ...scowl(35)];
+const commonWords = without(scowl(10, 20), own('surnameWords'));
+const everydayWords = scowl(10, 20, 35);
 const inUse = new Set([...english['commonWords-en'], ...english['wikipedia-en']]);
-const allWords = [...everydayWords, ...scowl(40, 50), ...scowl(55, 60).filter((word) => inUse.has(word))];
+const allWords = [
+  ...everydayWords,
+  // A short word that nobody uses is more likely somebody's name.
+  ...scowl(40, 50).filter((word) => word.length > 5 || inUse.has(word)),
+  ...scowl(55, 60).filter((word) => inUse.has(word)),
+  ...own('things'),
+];
 const firstNames = [
+  ...own('firstNames'),
   ...fold([...fakerNames(/^en/), ...english['firstnames-en']]),
   // "Said" and "Even" are names elsewhere, but listing them would cast doubt on everyday English.
   ...without(
@@ -76,7 +91,7 @@ const firstNames = [
     everydayWords,
   ),
 ];
-const surnames = fold(english['lastnames-en'].slice(0, SURNAMES_READ));
+const surnames = [...fold(english['lastnames-en'].slice(0, SURNAMES_READ)), ...own('surnameWords')];
 
 // Film dialogue favours first names, and an encyclopedia favours places and organisations.
 const [spokenRank, writtenRank] = [ranks(english['commonWords-en']), ranks(english['wikipedia-en'])];
@@ -90,31 +105,45 @@ const properNouns = [
 
 // Subtitles are full of characters' names, which must not pass for Spanish or German words.
 const castNames = fold([
+  ...own('firstNames'),
   ...german['firstnames-de'],
   ...fakerNames(/^(en|en_AU|de|es|es_MX)$/),
   ...spanish['firstnames-es-es'],
 ]);
+const ownWords = (words: readonly string[], count: number): string[] =>
+  words.slice(0, count).filter((word, rank) => (spokenRank.get(word) ?? Infinity) > rank * OWN_WORD_LEAD);
 const subtitleWords = [
-  ...german['commonWords-de'].slice(0, GERMAN_WORDS),
-  ...spanish['commonWords-es-es'].slice(0, SPANISH_WORDS),
+  ...ownWords(german['commonWords-de'], GERMAN_WORDS),
+  ...ownWords(spanish['commonWords-es-es'], SPANISH_WORDS),
 ];
 const { deu, spa, fra, ita, por, nld } = stopwords;
+const germanGrammar = without(fold(deu), spa);
 
 const lists = {
-  commonWords,
+  // "plumber said" names nobody.
+  commonWords: [...commonWords, ...without(tagged('Actor'), firstNames, surnames)],
   rareWords: without(allWords, commonWords),
-  firstNames,
-  nonLatinNames: fold(fakerNames(/^(ru|uk|el|ar|he)$/), SPACED_SCRIPTS),
-  surnames: without(surnames, firstNames),
+  names: [...firstNames, ...surnames],
+  nonLatinNames: [...fold(fakerNames(/^(ru|uk|el|ar|he)$/), SPACED_SCRIPTS), ...own('firstNames', SPACED_SCRIPTS)],
+  namesFirst: own('namesFirst'),
+  mostlyNames: own('mostlyNames'),
+  oftenNames: own('oftenNames'),
+  petNames: own('petNames'),
+  sometimesNames: own('sometimesNames'),
+  informal: own('informal'),
   places: without(placesAndLanguages(), firstNames, allWords),
   properNouns: without(
-    [...properNouns, ...properNouns.map((noun) => `${noun}s`).filter((plural) => inUse.has(plural))],
+    [
+      ...own('properNouns'),
+      ...properNouns,
+      ...properNouns.map((noun) => `${noun}s`).filter((plural) => inUse.has(plural)),
+    ],
     firstNames,
     surnames,
     allWords,
   ),
-  germanGrammar: fold(deu),
-  foreignGrammar: without(fold([...spa, ...fra, ...ita, ...por, ...nld]), fold(deu)),
+  germanGrammar,
+  foreignGrammar: without(fold([...spa, ...fra, ...ita, ...por, ...nld]), germanGrammar),
   foreignWords: without(fold(subtitleWords), castNames, everydayWords, surnames),
   domainEndings: fold(tlds),
 };

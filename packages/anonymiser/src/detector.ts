@@ -1,5 +1,6 @@
-import { findBareUrls, findEmails, findHandles, findMarkedUrls, findSpelledEmails } from './patterns/addresses';
-import { findPhones } from './patterns/phones';
+import { findBareHandles, findBareUrls, findEmails, findHandles, findMarkedUrls } from './patterns/addresses';
+import { DISGUISED_SIGN, findDisguisedPhones, findPhones } from './patterns/phones';
+import { findSpelledEmails, findSpelledUrls, SPELLED_SIGN } from './patterns/spelled';
 import type { Lexicon } from './lexicon/lexicon';
 import { doubtfulNames, findPeople, type IsKnown } from './people/findPeople';
 import { nameSecrets, secretsInRun } from './people/nameSecrets';
@@ -17,21 +18,25 @@ export interface Detector {
   people(text: string, isKnown: IsKnown): { sure: Secret[]; likely: Secret[] };
 }
 
-/** In order of precedence: each sees only what the earlier ones left. */
-const PATTERNS: [SecretKind, (text: string, lexicon: Lexicon) => Range[]][] = [
-  ['url', findMarkedUrls],
-  ['email', findEmails],
-  ['email', findSpelledEmails],
-  ['handle', findHandles],
-  ['url', findBareUrls],
-  ['phone', findPhones],
-  ['word', findTypedPlaceholders],
+/** In order of precedence: each sees only what the earlier ones left. Its sign spares most texts the search. */
+const PATTERNS: { kind: SecretKind; sign: RegExp; find: (text: string, lexicon: Lexicon) => Range[] }[] = [
+  { kind: 'url', sign: /:\/\/|www\./i, find: findMarkedUrls },
+  { kind: 'email', sign: SPELLED_SIGN, find: findSpelledEmails },
+  { kind: 'email', sign: /@/, find: findEmails },
+  { kind: 'handle', sign: /[@＠]|u\//, find: findHandles },
+  { kind: 'url', sign: SPELLED_SIGN, find: findSpelledUrls },
+  { kind: 'url', sign: /\.[^\s.]/, find: findBareUrls },
+  { kind: 'phone', sign: /\p{Nd}(?:\P{Nd}{0,4}\p{Nd}){6}/u, find: findPhones },
+  { kind: 'phone', sign: DISGUISED_SIGN, find: findDisguisedPhones },
+  { kind: 'word', sign: /[\d[<{]/, find: findTypedPlaceholders },
+  { kind: 'handle', sign: /[_#$]|[a-z]\d|username|gamertag|handle|insta|ig\b|snap|tiktok/i, find: findBareHandles },
 ];
 
 function matchPatterns(text: string, lexicon: Lexicon): { secrets: Secret[]; prose: string } {
   const secrets: Secret[] = [];
   let prose = text;
-  for (const [kind, find] of PATTERNS) {
+  for (const { kind, sign, find } of PATTERNS) {
+    if (!sign.test(prose)) continue;
     const ranges = find(prose, lexicon);
     if (ranges.length === 0) continue;
     for (const { start, end } of ranges) secrets.push({ start, end, kind, key: text.slice(start, end) });
@@ -56,15 +61,16 @@ export function createDetector(lexicon: Lexicon, wordRules: readonly Rule[]): De
         if (verdict !== false && isKnown(key)) return 'person';
         return verdict ? 'word' : undefined;
       };
-      for (const use of uses) {
-        const verdict = verdicts.get(use);
-        if (verdict === false) named.delete(use);
-        else if (named.has(use)) continue;
-        else if (verdict) secrets.push({ start: use.start, end: use.end, kind: 'word', key: use.word.key });
-        else if (use.word.language === 'nonLatin') secrets.push(...secretsInRun(prose, use, kindInRun));
-      }
+      verdicts.forEach((hide, use) => {
+        if (!hide) named.delete(use);
+        else if (!named.has(use)) secrets.push({ start: use.start, end: use.end, kind: 'word', key: use.word.key });
+      });
+      uses.forEach((use) => {
+        if (use.word.language === 'nonLatin' && !named.has(use) && !verdicts.has(use))
+          secrets.push(...secretsInRun(prose, use, kindInRun));
+      });
       return {
-        secrets: secrets.concat(nameSecrets(uses, named, isKnown)).sort((a, b) => a.start - b.start),
+        secrets: secrets.concat(nameSecrets(named, isKnown)).sort((a, b) => a.start - b.start),
         sureKeys: [...sure].map(({ word }) => word.key),
       };
     },
@@ -73,7 +79,7 @@ export function createDetector(lexicon: Lexicon, wordRules: readonly Rule[]): De
       const uses = inSentences(tokenise(matchPatterns(text, lexicon).prose));
       const { named, sure } = findPeople(uses, isKnown);
       const starts = new Set([...sure].map(({ start }) => start));
-      const likely = nameSecrets(uses, named, isKnown);
+      const likely = nameSecrets(named, isKnown);
       return { sure: likely.filter(({ start }) => starts.has(start)), likely };
     },
   };

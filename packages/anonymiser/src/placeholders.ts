@@ -33,7 +33,7 @@ export function placeholderFor(kind: SecretKind, number: number): string {
 
 /** What a person typed that `restorePlaceholders` would take for ours. Hiding it too lets it come back as typed. */
 export function findTypedPlaceholders(text: string): Range[] {
-  return /[\d[<{]/.test(text) ? rangesOf(text, PLACEHOLDER) : [];
+  return rangesOf(text, PLACEHOLDER);
 }
 
 export function restorePlaceholders(text: string, originals: ReadonlyMap<string, string>): string {

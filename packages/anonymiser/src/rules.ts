@@ -1,5 +1,5 @@
 import { foldText } from '@growth-journal/contract';
-import type { Token } from './text/tokens';
+import type { Use } from './text/sentences';
 import { wordsOf } from './text/words';
 
 export interface Rule {
@@ -9,7 +9,7 @@ export interface Rule {
 
 export interface Rules {
   /** The rules' verdict on each word that they name. Where two disagree, hiding wins. */
-  verdicts(tokens: readonly Token[]): ReadonlyMap<Token, boolean>;
+  verdicts(tokens: readonly Use[]): ReadonlyMap<Use, boolean>;
   verdictOn(key: string): boolean | undefined;
 }
 
@@ -28,13 +28,13 @@ export function compileRules(rules: readonly Rule[]): Rules {
   }
   return {
     verdicts(tokens) {
-      const verdicts = new Map<Token, boolean>();
+      const verdicts = new Map<Use, boolean>();
       tokens.forEach(({ word }, at) => {
-        for (const { keys, hide } of byFirstWord.get(word.key) ?? []) {
-          if (!keys.every((key, offset) => tokens[at + offset]?.word.key === key)) continue;
+        byFirstWord.get(word.key)?.forEach(({ keys, hide }) => {
+          if (!keys.every((key, offset) => tokens[at + offset]?.word.key === key)) return;
           for (const token of tokens.slice(at, at + keys.length))
             verdicts.set(token, hide || verdicts.get(token) === true);
-        }
+        });
       });
       return verdicts;
     },

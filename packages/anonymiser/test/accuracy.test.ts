@@ -5,6 +5,7 @@ import { anonymiserSuite } from '../../../eval/src/suites/anonymiser';
 it.each([
   ['journal', 0, 0.005],
   ['varied', 0.03, 0.015],
+  ['hard', 0.1, 0.02],
 ])('holds its scores on %s.jsonl', async (name, leaks, overMasking) => {
   const { rows } = await anonymiserSuite(
     fileURLToPath(new URL(`../../../eval/data/anonymiser/${name}.jsonl`, import.meta.url)),

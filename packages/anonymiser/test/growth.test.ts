@@ -34,6 +34,9 @@ const UNITS = [
   'www.',
   'x at y dot ',
   '$1,',
+  'one ',
+  'a_',
+  'rose she ',
 ];
 
 function roundTrip(text: string) {

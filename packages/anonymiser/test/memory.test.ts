@@ -10,8 +10,8 @@ function memoryOf(...texts: string[]) {
 
 it('hides a learned name where nothing else marks it', () => {
   const memory = memoryOf('I told Hope the truth', 'My friend Vee laughed', 'Lunch with Declan', 'I saw 美玲');
-  expect(hidden('Hope was there. vee again')).toBe('Hope was there. vee again');
-  expect(hidden('Hope was there. vee again', { memory })).toBe('[PERSON1] was there. [PERSON2] again');
+  expect(hidden('Hope again. the vee thing')).toBe('Hope again. the vee thing');
+  expect(hidden('Hope again. the vee thing', { memory })).toBe('[PERSON1] again. the [PERSON2] thing');
   expect(hidden('declans aunt', { memory })).toBe('[PERSON3]s aunt');
   expect(hidden('今天我和美玲吃了晚饭', { memory })).toBe('今天我和[PERSON4]吃了晚饭');
 });

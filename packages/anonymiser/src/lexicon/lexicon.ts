@@ -8,19 +8,8 @@ let loading: Promise<Lexicon> | undefined;
 
 export function loadLexicon(): Promise<Lexicon> {
   loading ??= import('./lists.generated').then(
-    (packed) => ({
-      commonWords: unpack(packed.commonWords),
-      rareWords: unpack(packed.rareWords),
-      firstNames: unpack(packed.firstNames),
-      nonLatinNames: unpack(packed.nonLatinNames),
-      surnames: unpack(packed.surnames),
-      places: unpack(packed.places),
-      properNouns: unpack(packed.properNouns),
-      germanGrammar: unpack(packed.germanGrammar),
-      foreignGrammar: unpack(packed.foreignGrammar),
-      foreignWords: unpack(packed.foreignWords),
-      domainEndings: unpack(packed.domainEndings),
-    }),
+    (packed) =>
+      Object.fromEntries(Object.entries(packed).map(([list, words]) => [list, unpack(words)])) as unknown as Lexicon,
     (error: unknown) => {
       // A browser fetches the lists, which fails offline. The next call tries again.
       loading = undefined;

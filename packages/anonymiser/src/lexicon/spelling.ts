@@ -1,17 +1,19 @@
 // Explains a word that no list has as English, so that it is not taken for a name.
 import type { Lexicon } from './lexicon';
-import { INFORMAL, NOT_PEOPLE } from './vocabulary';
+import { GRAMMAR, NOT_PEOPLE } from './vocabulary';
 
 /** Longer than any word or name. It also bounds the work spent on one word. */
 export const LONGEST_WORD = 30;
-const VOWELS = 'aeiou';
-const OFTEN_MISSED = `${VOWELS}nrstlchy`;
+const VOWELS = [...'aeiou'];
+const OFTEN_MISSED = [...VOWELS, ...'nrstlchy'];
 const PREFIX = /^(?:un|re|de|pre|mis|non|over|under|anti|semi|co|self|hyper|micro|out)(?=.{4})/;
 const SUFFIX = /(?:s|e[sd]|ing?|ers?|est|ly|ness|ish|y|ful|less|able|i[sz](?:e[sd]?|ing|ation))$/;
 const ENGLISH_ENDING = /.{3}(?:[^aeiou]ing|tions?|ments?|ness|ously|ally|ology|itis|osis|ism|ists?|ful|less)$/;
 
 export function isEnglish(lexicon: Lexicon, word: string): boolean {
-  return lexicon.commonWords.has(word) || lexicon.rareWords.has(word) || INFORMAL.has(word);
+  return (
+    lexicon.commonWords.has(word) || lexicon.rareWords.has(word) || lexicon.informal.has(word) || GRAMMAR.has(word)
+  );
 }
 
 /** The words that `word` may be a form of: "unbothered", "vibey", "sooo", "happyy", "fixin". */
@@ -48,8 +50,8 @@ export function isCompound(word: string, known: (part: string) => boolean): bool
 
 /** One slip from a common word. The shorter the word, the fewer slips count, or every short name would be one. */
 export function isTypo({ commonWords }: Lexicon, word: string): boolean {
-  const fits = (head: string, letters: string, tail: string): boolean =>
-    [...letters].some((letter) => commonWords.has(head + letter + tail));
+  const fits = (head: string, letters: string[], tail: string): boolean =>
+    letters.some((letter) => commonWords.has(head + letter + tail));
   for (let at = 0; at < word.length; at += 1) {
     const [head, letter, tail] = [word.slice(0, at), word.charAt(at), word.slice(at + 1)];
     const swapped = commonWords.has(head + tail.charAt(0) + letter + tail.slice(1));

@@ -20,7 +20,7 @@ export const GRAMMAR = wordSet(`
 export const NOT_PEOPLE = wordSet(`
   monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat january february
   march july september october november december feb apr aug sep sept oct nov dec
-  god gods allah buddha satan santa bible quran koran torah gita christmas xmas easter halloween thanksgiving ramadan
+  god gods allah buddha satan santa bible quran koran torah christmas xmas easter halloween thanksgiving ramadan
   eid iftar diwali holi navratri hanukkah passover seder shabbat yom kippur rosh hashanah purim lent advent nowruz
   kwanzaa vesak lunar catholic protestant muslim islam jewish hindu sikh buddhist buddhism christianity stoic stoicism
   endo gemini google gmail youtube netflix spotify instagram insta facebook fb twitter tiktok snapchat whatsapp reddit
@@ -33,47 +33,11 @@ export const NOT_PEOPLE = wordSet(`
   israel madrid washington uk usa us eu nyc england scotland wales britain ireland america korea holland europe european african asian american
   british german scottish irish canadian australian mexican indian brazilian nigerian mandarin cantonese swiss york san los las
   angeles francisco vegas california texas florida ohio michigan oregon colorado alaska hawaii boston seattle atlanta
-  miami philadelphia portland manhattan brooklyn manchester birmingham liverpool leeds bristol glasgow edinburgh cardiff
+  miami philadelphia portland manhattan manchester birmingham liverpool leeds bristol glasgow edinburgh cardiff
   belfast brighton oxford cambridge sheffield newcastle cornwall yorkshire barcelona milan venice munich hamburg cologne
   frankfurt delhi mumbai bangalore beijing kyoto montreal ottawa heathrow alps atlantic pacific
   adhd ocd ptsd cbt dbt emdr ssri ivf pms pmdd ibs mri icu nhs gp er hr ceo cto cfo coo vp pr qa ux ui ai cv phd mba
   gcse pta diy tv pc dm aa pb kpi okr eod eta pto wfh ooo asap fyi bbq atm gps pdf id covid
   sertraline prozac zoloft lexapro citalopram fluoxetine adderall ritalin xanax ibuprofen paracetamol tylenol`);
-
-/** Informal and recent words. */
-export const INFORMAL = wordSet(`
-  lol lmao lmfao omg omfg wtf ffs fml idk idc tbh ngl imo irl btw smh rn bc af tho thru cos coz cuz bday fomo pls plz
-  thx ppl abt tmrw tmr nvm ily gonna wanna gotta kinda sorta dunno lemme gimme tryna yeah yep yup nope nah meh ugh argh
-  agh urgh aww eww soo oof ooh ah aw eh hm um uh er ew yay haha hahaha hehe woohoo yikes welp bleh bruh bro dude lil prob probs def
-  obvs totes convo vibe vibes min mins hr hrs yr yrs sec secs km kg lb lbs mg ml appt info admin uni meds med app apps tech
-  online offline email inbox wifi blog vlog podcast playlist selfie emoji meme texted texting laptop website webinar
-  standup retro demo sync async roadmap onboarding deliverable impostor imposter journaling journalling mindset
-  mindfulness wellness wellbeing selfcare rumination dysregulated neurodivergent burnout lockdown physio cardio pushups keto carb carbs hiit reiki
-  qigong takeaway takeout cafe latte matcha chai boba ramen sushi pho dal dhal naan roti biryani jollof kimchi hummus
-  falafel taco burrito pesto quinoa veggie veggies brekkie cuppa telly loo hoodie rt alot outta lotta yall ima c'mon fave fav luv til pic pics vid vids bio comp alt rad gov econ ave inc ps xo xoxo istg congrats advisor snuck`);
-
-/** In a dictionary, yet in a journal nearly always somebody. */
-export const NAMES_FIRST = wordSet(`
-  barney beau benny beth bonny bobby billy brad carl carol charlie colleen deb derrick eddy geoff graham hank harry
-  hector jasper jemmy jenny jess jill jimmy joe joey john johnny josh ken kelvin lee lulu maria martin matt meg mick
-  mike molly nelson peter phoebe randy rick roger sally sheila sonny ted terry timothy toby tom tony troy veronica mickey
-  victor warren willy riley morgan sam ben dan lea sabra sibyl ilia senna serge pascal`);
-
-/** Somebody, unless "the" or the like stands before. */
-export const MOSTLY_NAMES = wordSet(`
-  abbey amber archer bob carter cooper daisy dale dean don earl ebony fern flora glen griffin hazel heath heather holly
-  iris ivy jack jade jasmine jay jean laurel lily marina mason misty nick opal patty pearl pip piper poppy reed robin
-  rosemary ruby scarlet sherry sol violet willow wren`);
-
-/** Everyday words that are often somebody: a small cue is enough. */
-export const OFTEN_NAMES = wordSet(`
-  angel ash bill brook brooks bud chase chuck clay cliff crystal dawn drew eve frank gene ginger grant hunter kit lance
-  mark max melody miles olive pat peg penny ray rob rod rose rusty sage sandy sue sunny teddy wade will`);
-
-/** Names that a journal mostly uses as words: they need a clear cue. */
-export const SOMETIMES_NAMES = wordSet(`
-  art autumn bear blessing buddy chance charity cherry comfort destiny faith favour gift goodness grace guy happy
-  harmony honey hope innocent joy justice liberty lucky mercy miracle patience peace praise precious prince princess
-  promise rich river serenity sky star storm summer trinity winter paris india china kenya sydney phoenix dallas asia`);
 
 export const MONTH_NAMES = wordSet('april may june august');

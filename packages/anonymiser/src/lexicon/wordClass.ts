@@ -1,15 +1,6 @@
 import type { Lexicon } from './lexicon';
 import { isCoined, isCompound, isEnglish, isTypo, LONGEST_WORD } from './spelling';
-import {
-  GRAMMAR,
-  INFORMAL,
-  MONTH_NAMES,
-  MOSTLY_NAMES,
-  NAMES_FIRST,
-  NOT_PEOPLE,
-  OFTEN_NAMES,
-  SOMETIMES_NAMES,
-} from './vocabulary';
+import { GRAMMAR, MONTH_NAMES, NOT_PEOPLE } from './vocabulary';
 
 /** What a word is likely to be before its neighbours are read. */
 export type WordClass =
@@ -20,7 +11,8 @@ export type WordClass =
   | 'seldomName' // stone
   | 'rareName' // baker
   | 'month' // April
-  | 'sometimesName' // hope
+  | 'sometimesName' // patience
+  | 'petName' // biscuit, hope
   | 'oftenName' // mark
   | 'coined' // doomscrolled
   | 'typo' // recieve
@@ -29,7 +21,12 @@ export type WordClass =
   | 'name'; // priya
 
 const OUTSIDE_DICTIONARY = new Set<WordClass>(['coined', 'typo', 'short', 'unknown', 'name']);
-const GERMAN_NOUN_ENDING = /.{3}(?:ung|heit|keit|schaft|nis|tion|itat|ismus|chen)(?:en)?$/;
+/** No nickname ends so, however rare the word. */
+const DERIVED = /..(?:ly|ing|ed|s|ion|[ei]ty|ment|ist)$/;
+const FOREIGN_ENDING =
+  /.{3}(?:(?:ung|heit|keit|schaft|nis|tion|itat|ismus|chen|lich|isch|iert)(?:e[mnrs]?)?|[cs]ion(?:es)?|mente|miento|isim[ao]s?|dad|[ae]ndo|[ai]d[ao]s?|aban?|[aei]mos|[ae]ron|[aei]r[mst]e)$|^(?:ge|ver|aus|auf).{3,}(?:t|en)$/;
+const INFLECTION = /(?:[aeo][sn]?|s|n|t|te|er)?$/;
+const INFLECTIONS = ['', 'a', 'o', 'ar', 'ado', 'e', 'en'];
 const LATIN_LETTER = /[a-z\u00c0-\u02af]/;
 
 export function isLatin(key: string): boolean {
@@ -53,22 +50,23 @@ export function classInEnglish(lexicon: Lexicon, key: string): WordClass {
     const letters = /^[a-z]{3,}(?=\d+$)/.exec(key)?.[0];
     return letters && classInEnglish(lexicon, letters) === 'name' ? 'name' : 'never';
   }
-  if (!/\p{L}/u.test(key)) return 'never';
   if (MONTH_NAMES.has(key)) return 'month';
-  if (NAMES_FIRST.has(key)) return 'name';
-  if (MOSTLY_NAMES.has(key)) return 'unknown';
-  if (OFTEN_NAMES.has(key)) return 'oftenName';
-  if (SOMETIMES_NAMES.has(key)) return 'sometimesName';
+  if (lexicon.namesFirst.has(key)) return 'name';
+  if (lexicon.mostlyNames.has(key)) return 'unknown';
+  if (lexicon.oftenNames.has(key)) return 'oftenName';
+  if (lexicon.petNames.has(key)) return 'petName';
+  if (lexicon.sometimesNames.has(key)) return 'sometimesName';
   if (lexicon.places.has(key)) return 'never';
-  if (INFORMAL.has(key)) return 'common';
-  const listed = lexicon.firstNames.has(key) || lexicon.surnames.has(key) || lexicon.nonLatinNames.has(key);
+  if (lexicon.informal.has(key)) return 'common';
+  const listed = lexicon.names.has(key);
   if (lexicon.commonWords.has(key)) return listed ? 'seldomName' : 'common';
-  if (lexicon.rareWords.has(key)) return listed ? 'rareName' : 'rare';
+  if (lexicon.rareWords.has(key)) return listed ? 'rareName' : DERIVED.test(key) ? 'common' : 'rare';
   if (lexicon.properNouns.has(key)) return 'place';
-  if (!isLatin(key)) return listed ? 'name' : 'unknown';
-  if (listed) return key.length > 2 ? 'name' : 'short';
+  if (!isLatin(key)) return lexicon.nonLatinNames.has(key) ? 'name' : /\p{L}/u.test(key) ? 'unknown' : 'never';
+  if (listed && key.length > 2) return 'name';
+  if (listed) return isForeignGrammar(lexicon, key) ? 'short' : 'unknown';
   // "declans aunt"
-  if (key.length > 4 && key.endsWith('s') && lexicon.firstNames.has(key.slice(0, -1))) return 'unknown';
+  if (key.length > 4 && key.endsWith('s') && lexicon.names.has(key.slice(0, -1))) return 'unknown';
   if (isCoined(lexicon, key)) return 'coined';
   if (key.length <= 3 || !/[aeiouy]/.test(key)) return 'short';
   return isTypo(lexicon, key) ? 'typo' : 'unknown';
@@ -84,8 +82,12 @@ export function classAbroad(lexicon: Lexicon, key: string, inEnglish: WordClass)
   // "ella" and "dan"
   if (isForeignGrammar(lexicon, key)) return inEnglish === 'name' ? 'common' : 'never';
   if (lexicon.foreignWords.has(key)) return inEnglish === 'name' ? 'sometimesName' : 'common';
+  // An English word has no other business here.
+  if (inEnglish === 'oftenName' || inEnglish === 'petName') return 'unknown';
   if (inEnglish !== 'unknown' && inEnglish !== 'typo') return inEnglish;
+  const isListed = (form: string): boolean => lexicon.foreignWords.has(form) || isEnglish(lexicon, form);
   const known = (part: string): boolean =>
-    [part, part.replace(/(?:e?[sn]|e)$/, '')].some((w) => lexicon.foreignWords.has(w) || isEnglish(lexicon, w));
-  return GERMAN_NOUN_ENDING.test(key) || isCompound(key, known) ? 'common' : 'coined';
+    isListed(part) || (part.length > 4 && INFLECTIONS.some((ending) => isListed(part.replace(INFLECTION, ending))));
+  if (FOREIGN_ENDING.test(key) || isCompound(key, known)) return 'common';
+  return known(key) ? 'coined' : 'unknown';
 }

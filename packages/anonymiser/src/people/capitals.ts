@@ -3,7 +3,8 @@ import { isDictionaryWord, isPlainWord } from '../lexicon/wordClass';
 import { wordAfter, wordBefore, type Use } from '../text/sentences';
 
 const CAPITAL = 3;
-const LONGEST_ACRONYM = 4;
+/** A shorter stranger is classed as short, which costs it the same. */
+const ACRONYM = 4;
 
 /** Makes its neighbour part of a title: "started Morning Pages", "Black Friday", "Future Me". */
 function isTitleWord(use: Use | undefined): boolean {
@@ -19,6 +20,7 @@ function dictionaryWordPoints(use: Use): number {
   if (!previous) {
     const verb = wordAfter(use)?.word.trails;
     if (unlikely && verb === 'personalVerb') return 2;
+    if (wordClass === 'place') return 2;
     // "Dusty fixed the fence", "Frank in dispatch"
     if (wordClass === 'seldomName' && verb === 'actionVerb') return 1;
     return wordClass === 'oftenName' && verb === 'link' ? 2 : 0;
@@ -31,7 +33,7 @@ function dictionaryWordPoints(use: Use): number {
   }
   if (!unlikely) return CAPITAL;
   // German gives every noun a capital.
-  if (sentence.language === 'german') return -Infinity;
+  if (sentence.language === 'german' && previous.word.leads !== 'title') return -Infinity;
   // Any singular word can be a nickname.
   return wordClass === 'place' || word.key.endsWith('s') ? CAPITAL : CAPITAL + 1;
 }
@@ -40,7 +42,7 @@ function dictionaryWordPoints(use: Use): number {
 export function capitalPoints(use: Use): number {
   const { wordClass, word, previous, sentence } = use;
   if (word.shape === 'upper') {
-    return sentence.casing !== 'shouting' && wordClass === 'unknown' && word.key.length <= LONGEST_ACRONYM ? -2 : 0;
+    return sentence.casing !== 'shouting' && wordClass === 'unknown' && word.key.length === ACRONYM ? -2 : 0;
   }
   if (word.shape !== 'capital') return 0;
   if (isDictionaryWord(wordClass)) return dictionaryWordPoints(use);

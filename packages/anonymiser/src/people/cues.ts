@@ -13,21 +13,27 @@ const BEFORE = {
     coach professor landlord landlady pastor rabbi imam sheikh sensei miss sir madam officer president senator named
     hermano hermana amigo amiga jefe jefa hijo hija tio tia primo prima novio novia esposo esposa marido vecino vecina
     abuelo abuela companero companera bruder schwester freund freundin chef chefin sohn tochter onkel tante oma opa
-    kollege kollegin nachbar nachbarin`),
+    kollege kollegin nachbar nachbarin friends cousins kids twins neighbours neighbors colleagues sisters brothers`),
+  creature: wordSet('dog puppy pup cat kitten rabbit horse hamster girl boy guy law hire vet barista poor'),
   socialVerb: wordSet(`
     told tell telling tells asked ask asking texted text texting called calling call rang phoned emailed messaged
     met meet meeting saw thanked thank hugged kissed invited visited helped reminded promised confronted interrupted
-    forgave married dating ghosted facetimed congratulated complimented answered dear hi hey hello`),
+    forgave married dating ghosted facetimed congratulated complimented answered dear hi hey hello text email message ring remind
+    invite visit hug cuddled fed dumped blocked ignored avoided avoiding thx thanks ugh omg bday`),
   companion: wordSet('with w con mit avec'),
-  givingVerb: wordSet('let left gave give sent send showed took drove owe owed lent bought taught'),
+  givingVerb: wordSet(
+    'let left gave give sent send showed took drove owe owed lent bought taught picked dropped walked pay paid put',
+  ),
   loose: wordSet(
-    'to for from at about and but when if because than like of see seeing missing missed made think know wish hope guess',
+    'to for from at about and but when if because than like of see seeing missing missed made think know wish hope guess love hate trust look bei von zu und de y que',
   ),
   determiner: wordSet(`
-    a an the my your his our their its some any no every each another much more less such own
+    a an the my your his our their some any no every each another much more less such own
     al del el la los las un una mi mis tu su der die das den dem des ein eine einen einem einer mein meine meinen meinem meiner
     keine kein viel im am zum zur vom beim ins`),
-  subject: wordSet("i we you they he she it who can could would should must don't didn't can't won't not never"),
+  subject: wordSet(
+    "i we you they he she it who something nothing can could would should must don't didn't can't won't not never",
+  ),
   timeOrPlace: wordSet('in since until till during last next this early late mid near'),
 };
 
@@ -37,21 +43,31 @@ const AFTER = {
     wants wanted knows knew likes liked loves loved hates laughed smiled cried shouted yelled snapped sighed joked
     agreed disagreed suggested reckons noticed mentioned offered invited promised apologised apologized interrupted
     forgot forgets brought bought drove cooked visited cancelled canceled hugged thanked complained admitted insisted
-    teased listened borrowed lent refused dijo dice llamo pregunto sagte sagt meinte meint fragte`),
+    teased listened borrowed lent refused bailed lied argued nodded shrugged barked believes remembers
+    remembered swears insists suggests hugs cries laughs snores barks apologises dijo dice llamo pregunto sagte sagt meinte meint fragte`),
   actionVerb: wordSet(`
     had gave took made got sent saw sat stood found threw spoke ate woke slept caught taught held
     drank put let bit hit met heard read sang swam hid shook fed built sold spent chose stole beat cut quit drew flew rode swore tore blew hung dug slid swept wept
-    led understood`),
+    led understood owes lives works sleeps eats talks sends brings
+    plays turns moves leaves sits`),
   // Hope and patience do these too.
   stateVerb: wordSet(`
     is was has does did isn't wasn't hasn't hadn't doesn't didn't won't wouldn't can't couldn't isnt wasnt doesnt didnt
-    wont cant gives takes makes came comes went goes gets left kept keeps broke ran paid lost won fell began wore felt grew crept needs
+    wont cant hasnt hadnt wouldnt couldnt will can would might should starts looks looked sounds hat ist war kommt gives takes makes came comes went goes gets left kept keeps broke ran paid lost won fell began wore felt grew crept needs
     seems seemed faded ended started returned arrived helped lasted tested failed`),
   adverb: wordSet('always never just still finally'),
   origin: wordSet('from who'),
-  link: wordSet('and or at about for to on in with after over again today yesterday that'),
-  object: wordSet('the a an my your our it i you we they this myself'),
+  link: wordSet('and but or at about for to on in with after over again today yesterday that tbh lol rn tho'),
+  infinitive: wordSet('get do go mean say think come'),
+  object: wordSet('the a an my your our it i you we they this myself me'),
 };
+
+/** In these, or right after them, a word is only a word. */
+export const IDIOMS = wordSet(`
+  at_dawn before_dawn till_dawn for_miles of_miles at_will be_frank filled_with full_of sense_of moment_of
+  cried_with tears_of it_with myself_with tea_with`);
+
+export const PRONOUNS = wordSet('he she him her his hes shes himself herself');
 
 export type CueBefore = keyof typeof BEFORE;
 export type CueAfter = keyof typeof AFTER;

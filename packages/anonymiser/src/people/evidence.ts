@@ -1,9 +1,9 @@
 // Weighs whether one word is a person: its class, its capital and its neighbours each add or take points.
 import { GRAMMAR } from '../lexicon/vocabulary';
-import { isDictionaryWord, isPlainWord, type WordClass } from '../lexicon/wordClass';
-import type { Use } from '../text/sentences';
+import { isDictionaryWord, type WordClass } from '../lexicon/wordClass';
+import { wordAfter, type Use } from '../text/sentences';
 import { capitalPoints } from './capitals';
-import { actsAsVerb, pointsAfter, pointsBefore } from './neighbours';
+import { actsAsVerb, leadOf, pointsAfter, pointsBefore, standsAlone } from './neighbours';
 
 /** The points at which a word is hidden, and at which it is remembered as a person. */
 export const LIKELY = 3;
@@ -18,6 +18,7 @@ const CLASS_POINTS: Record<WordClass, number> = {
   rareName: 0,
   month: 0,
   sometimesName: 0,
+  petName: 0,
   coined: 0,
   oftenName: 1,
   typo: 1,
@@ -25,6 +26,17 @@ const CLASS_POINTS: Record<WordClass, number> = {
   unknown: 3,
   name: 6,
 };
+
+/** Many words need "a" or "the" to be ordinary. Without one they are somebody. */
+function alonePoints(use: Use): number {
+  const { wordClass, word } = use;
+  if (!standsAlone(use)) return 0;
+  if (wordClass === 'oftenName') return 2;
+  if (wordClass === 'petName') return 1;
+  if (word.shape !== 'lower') return 0;
+  if (wordAfter(use)?.word.trails === 'personalVerb') return 2;
+  return wordClass === 'month' || (wordClass === 'short' && word.key.length > 1) ? 1 : 0;
+}
 
 /** `known` says that the profile, the journal or this text has already used the word as a person. */
 export function pointsFor(use: Use, known: boolean): number {
@@ -35,19 +47,20 @@ export function pointsFor(use: Use, known: boolean): number {
     return (known || titled) && word.shape === 'capital' && previous ? LIKELY : -Infinity;
   }
   if (wordClass === 'name') {
-    // "la luz": the Spanish and German lists leave out every word that is also a name.
-    const isNoun =
-      use.sentence.language !== 'english' && word.shape === 'lower' && previous?.word.leads === 'determiner';
+    // "la luz": the Spanish list leaves out every word that is also a name.
+    const isNoun = use.sentence.language === 'foreign' && word.shape === 'lower' && leadOf(use) === 'determiner';
     return isNoun && !known ? 0 : CLASS_POINTS.name;
   }
   if (isDictionaryWord(wordClass)) {
-    if (isPlainWord(wordClass) && word.shape !== 'capital' && !known) return -Infinity;
+    if (wordClass === 'common' && word.shape !== 'capital' && !known) return -Infinity;
     if (actsAsVerb(use)) return -Infinity;
   } else if (known) return SURE;
   // "b/c" and "o.k." are not initials.
   if (word.key.length === 1 && word.shape === 'lower' && (use.clitic || use.gap !== 'space')) return -Infinity;
 
-  const points = CLASS_POINTS[wordClass] + capitalPoints(use) + pointsBefore(use) + pointsAfter(use);
+  let points = CLASS_POINTS[wordClass] + capitalPoints(use) + pointsBefore(use) + pointsAfter(use);
+  // This can tip a word, but never makes it sure.
+  if (points < LIKELY) points += alonePoints(use);
   if (!known) return points;
   if (!previous && !next) return LIKELY;
   return points + (word.shape === 'lower' || wordClass === 'month' ? 1 : 3);

@@ -1,9 +1,14 @@
 import { isDictionaryWord, isPlainWord } from '../lexicon/wordClass';
 import type { Use } from '../text/sentences';
+import { PRONOUNS } from './cues';
 import { LIKELY, pointsFor, SURE } from './evidence';
 import { belongsWith, listNeighbour, startsWordPair } from './longerNames';
+import { standsAlone } from './neighbours';
 
 export type IsKnown = (key: string) => boolean;
+
+/** How many characters back a pronoun may point to a doubtful word. For a clear person it is twice as far. */
+const PRONOUN_REACH = 50;
 
 interface People {
   /** The words that name somebody. */
@@ -25,26 +30,42 @@ function isSure({ word, wordClass }: Use, points: number): boolean {
   return word.shape === 'capital' || (wordClass !== 'coined' && wordClass !== 'typo');
 }
 
-function joinsName(use: Use, side: 'previous' | 'next', named: ReadonlySet<Use>, isKnown: IsKnown): boolean {
-  const beside = use[side];
-  if (beside && named.has(beside) && belongsWith(use, beside, named, isKnown)) return true;
-  const listed = listNeighbour(use, side);
-  if (!listed || !named.has(listed) || listed.word.shape !== use.word.shape) return false;
+function isListedWith(use: Use, name: Use, isKnown: IsKnown): boolean {
+  if (name.word.shape !== use.word.shape) return false;
   const listPoints = use.word.shape === 'capital' && !use.previous ? 3 : 2;
   return pointsFor(use, isKnown(use.word.key)) + listPoints >= LIKELY;
 }
 
+/** Adds the words joined to each name or listed with it. The loop also meets the names that it adds. */
+function spread(named: Set<Use>, isKnown: IsKnown): void {
+  for (const name of named) {
+    for (const side of ['next', 'previous'] as const) {
+      const [beside, listed] = [name[side], listNeighbour(name, side)];
+      if (beside && belongsWith(beside, name, named, isKnown)) named.add(beside);
+      if (listed && isListedWith(listed, name, isKnown)) named.add(listed);
+    }
+  }
+}
+
 function weigh(uses: readonly Use[], isKnown: IsKnown): People {
   const [named, sure] = [new Set<Use>(), new Set<Use>()];
-  for (const use of uses) {
-    const points = pointsFor(use, isKnown(use.word.key) || isBarePossessive(use, isKnown));
+  // A "she" with nobody else to be: "worried about june, she's not eating".
+  let suspect: Use | undefined;
+  let takenUntil = 0;
+  uses.forEach((use) => {
+    const { word, wordClass, start } = use;
+    if (word.leads === 'relation' || word.leads === 'creature') takenUntil = start + 2 * PRONOUN_REACH;
+    if (suspect && start > takenUntil && start < suspect.end + PRONOUN_REACH && PRONOUNS.has(word.key))
+      named.add(suspect);
+    // Most words end here.
+    if (word.shape === 'lower' && (wordClass === 'never' || (wordClass === 'common' && !isKnown(word.key)))) return;
+    const points = pointsFor(use, isKnown(word.key) || isBarePossessive(use, isKnown));
     if (points >= LIKELY || startsWordPair(use, isKnown)) named.add(use);
+    if (points >= LIKELY) takenUntil = start + 2 * PRONOUN_REACH;
+    else if (points > 0 && standsAlone(use)) suspect = use;
     if (isSure(use, points)) sure.add(use);
-  }
-  if (named.size > 0) {
-    for (const use of uses) if (joinsName(use, 'previous', named, isKnown)) named.add(use);
-    for (const use of [...uses].reverse()) if (joinsName(use, 'next', named, isKnown)) named.add(use);
-  }
+  });
+  spread(named, isKnown);
   return { named, sure };
 }
 
@@ -62,6 +83,6 @@ export function doubtfulNames(uses: readonly Use[], wasHidden: IsKnown): Use[] {
   return uses.filter(({ word, wordClass }) =>
     word.shape === 'lower'
       ? uses.length <= LONGEST_TAG_WORDS && wasHidden(word.key)
-      : wasHidden(word.key) || wordClass === 'oftenName' || wordClass === 'sometimesName',
+      : wasHidden(word.key) || wordClass === 'oftenName' || wordClass === 'petName' || wordClass === 'sometimesName',
   );
 }

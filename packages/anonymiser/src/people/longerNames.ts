@@ -4,14 +4,14 @@ import { wordAfter, type Use } from '../text/sentences';
 import { PARTICLES } from './cues';
 import { HELPER_VERBS } from './neighbours';
 
-const LIST_WORD = /^(?:and|or|y|und)$/;
+const LIST_WORD = /^(?:and|or|n|y|und)$/;
 
 /** The item beside `use` in a list such as "Yuki, Grace and Ama". */
 export function listNeighbour(use: Use, side: 'previous' | 'next'): Use | undefined {
   const beside = use[side];
   const gap = side === 'next' ? beside?.gap : use.gap;
-  if (gap === 'comma' || gap === 'ampersand') return beside;
-  return beside && LIST_WORD.test(beside.word.key) ? beside[side] : undefined;
+  if (beside && LIST_WORD.test(beside.word.key)) return beside[side];
+  return gap === 'comma' || gap === 'ampersand' ? beside : undefined;
 }
 
 /** Two words, each of which could be a name: "Rose Baker", or "will young" for somebody of that name. */
@@ -56,11 +56,15 @@ export function belongsWith(use: Use, name: Use, named: ReadonlySet<Use>, isKnow
   const { gap } = follows ? use : name;
   if (gap === 'hyphen') return joinsByHyphen(use);
   if (gap === 'space' && follows && leadsToSurname(use, named)) return true;
+  // "de souza", but not "the van Priya hired"
+  if (gap === 'space' && !follows && use.sentence.language === 'english' && PARTICLES.has(word.key))
+    return use.previous?.word.leads !== 'determiner';
   if (gap !== 'space' || wordClass === 'never' || (!follows && word.leads)) return false;
   // Both are known, though in "priya will call" the second is a verb.
   if (isKnown(word.key) && isKnown(name.word.key) && !(follows && HELPER_VERBS.has(word.key))) return true;
   if (word.shape === 'capital') return name.word.shape !== 'lower' && joinsWithCapital(use, name);
   if (word.shape === 'upper' && word.key.length === 1) return name.word.shape !== 'lower';
   if (word.shape !== name.word.shape || name.wordClass !== 'name' || HELPER_VERBS.has(word.key)) return false;
-  return wordClass === 'typo' || wordClass === 'oftenName' || wordClass === 'rareName';
+  if (word.leads || wordAfter(use)?.word.trails === 'object') return false;
+  return /^(?:typo|short|oftenName|petName|rareName)$/.test(wordClass) && word.key.length > 1;
 }

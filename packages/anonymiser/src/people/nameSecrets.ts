@@ -7,10 +7,9 @@ import { isBarePossessive, type IsKnown } from './findPeople';
 const LONGEST_UNSPACED_NAME = 6;
 
 /** The first word of a name is the person and each later one a surname, so "Priya Raman" starts as "priya" does. */
-export function nameSecrets(uses: readonly Use[], named: ReadonlySet<Use>, isKnown: IsKnown): Secret[] {
+export function nameSecrets(named: ReadonlySet<Use>, isKnown: IsKnown): Secret[] {
   const secrets: Secret[] = [];
-  for (const use of uses) {
-    if (!named.has(use)) continue;
+  for (const use of [...named].sort((a, b) => a.start - b.start)) {
     const { start, end, word } = use;
     const last = secrets[secrets.length - 1];
     const before = wordBefore(use);

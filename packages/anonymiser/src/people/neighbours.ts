@@ -1,13 +1,15 @@
 import { wordSet } from '../lexicon/packing';
+import { GRAMMAR } from '../lexicon/vocabulary';
 import { isDictionaryWord, isPlainWord } from '../lexicon/wordClass';
 import { wordAfter, wordBefore, type Use } from '../text/sentences';
-import { PARTICLES, type CueAfter, type CueBefore } from './cues';
+import { IDIOMS, PARTICLES, type CueAfter, type CueBefore } from './cues';
 
 const BEFORE: Record<CueBefore, number> = {
   title: 4,
   relation: 3,
   socialVerb: 3,
   companion: 2,
+  creature: 2,
   givingVerb: 2,
   loose: 1,
   timeOrPlace: -2,
@@ -21,6 +23,7 @@ const AFTER: Record<CueAfter, number> = {
   stateVerb: 2,
   adverb: 2,
   link: 0,
+  infinitive: 0,
   object: 0,
 };
 const POSSESSIVE = 3;
@@ -37,16 +40,35 @@ function followsNameAndParticles(use: Use): boolean {
   return earlier?.wordClass === 'name' || /^v[ao]n$/.test(earlier?.word.key ?? '');
 }
 
+/** A name is a whole noun phrase: "miss bunny" and "so bunny came", but not "a bunny" or "bunny ears". */
+export function standsAlone(use: Use): boolean {
+  const [before, after] = [wordBefore(use)?.word, wordAfter(use)?.word];
+  if (after && (after.trails ? after.trails === 'object' : after.inEnglish !== 'never' || after.key === 'of'))
+    return false;
+  if (!before) return use.gap !== 'hyphen' && use.next?.gap !== 'hyphen';
+  if (before.leads) return BEFORE[before.leads] > 0;
+  // "it was rose who", but "it was sunny"
+  if (before.trails === 'stateVerb') return after?.trails !== undefined && after.trails !== 'link';
+  return before.trails !== undefined || before.key.endsWith('ly') || (GRAMMAR.has(before.key) && before.key !== 'her');
+}
+
+/** The Spanish "a" of "llamé a Carmen" is no article. */
+export function leadOf({ previous, sentence }: Use): CueBefore | undefined {
+  return previous?.word.key === 'a' && sentence.language === 'foreign' ? 'loose' : previous?.word.leads;
+}
+
 export function pointsBefore(use: Use): number {
   const { previous, word, gap, wordClass } = use;
   if (!previous) return 0;
-  const { leads, key, shape, trails, inEnglish } = previous.word;
+  const { key, shape, trails, inEnglish } = previous.word;
+  const leads = leadOf(use);
   // "my sponsor, Faith, says"
-  if (gap === 'comma') return leads === 'relation' && !wordAfter(use) ? BEFORE.companion : 0;
+  if (gap === 'comma') return (leads === 'relation' || leads === 'creature') && !wordAfter(use) ? BEFORE.companion : 0;
   if (gap !== 'space') return 0;
   const earlier = wordBefore(previous)?.word;
   const ordinary = word.shape !== 'capital' && isDictionaryWord(wordClass);
-  if (key === 'and' && earlier?.key === 'me') return WITH_ME;
+  if ((key === 'and' || key === 'n') && earlier?.key === 'me') return WITH_ME;
+  if (ordinary && (IDIOMS.has(`${key}_${word.key}`) || IDIOMS.has(`${earlier?.key}_${key}`))) return DESCRIBED;
   // "Coach Stone"
   if (leads === 'relation' && shape === 'capital' && word.shape === 'capital') return BEFORE.title;
   if (word.shape === 'capital' && followsNameAndParticles(use)) return BEFORE.relation;
@@ -83,5 +105,5 @@ export function actsAsVerb(use: Use): boolean {
   if (!next || (previous && word.shape === 'capital')) return false;
   if (!previous && next.trails === 'object') return true;
   if (!HELPER_VERBS.has(word.key) || wordBefore(use)?.word.leads === 'socialVerb') return false;
-  return next.trails === undefined || next.trails === 'object' || next.trails === 'adverb';
+  return !next.trails || next.trails === 'object' || next.trails === 'adverb' || next.trails === 'infinitive';
 }

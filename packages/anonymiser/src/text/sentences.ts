@@ -1,5 +1,6 @@
 import type { WordClass } from '../lexicon/wordClass';
-import type { Token } from './tokens';
+import type { Gap, Word } from './tokens';
+import type { Range } from './words';
 
 type Language = 'english' | 'german' | 'foreign' | 'nonLatin';
 
@@ -10,7 +11,11 @@ interface Sentence {
 }
 
 /** A word in its sentence. `previous` and `next` stop at the sentence's ends. */
-export interface Use extends Token {
+export interface Use extends Range {
+  word: Word;
+  gap: Gap;
+  /** Followed by 's, 'll or the like. */
+  clitic: boolean;
   sentence: Sentence;
   wordClass: WordClass;
   previous: Use | undefined;
@@ -21,6 +26,7 @@ export interface Use extends Token {
 const CLEAR_LEAD = 3;
 /** A longer run of a script without capitals is prose, at about two characters a word. */
 const LONGEST_CASELESS_NAME = 5;
+const LISTED_PER_STRANGER = 3;
 
 /** The word before, if nothing but space lies between. */
 export function wordBefore(use: Use): Use | undefined {
@@ -31,9 +37,9 @@ export function wordAfter({ next }: Use): Use | undefined {
   return next?.gap === 'space' ? next : undefined;
 }
 
-function languageOf(tokens: readonly Token[], lead: number): Language | undefined {
+function languageOf(uses: readonly Use[], lead: number): Language | undefined {
   let [english, german, foreign, unlisted, nonLatin] = [0, 0, 0, 0, 0];
-  for (const { word, gap } of tokens) {
+  uses.forEach(({ word, gap }) => {
     const { language, shape, key } = word;
     if (language === 'english') english += 1;
     else if (language === 'german') german += 1;
@@ -42,7 +48,7 @@ function languageOf(tokens: readonly Token[], lead: number): Language | undefine
     else if (language === 'unlisted') unlisted += shape === 'lower' && gap === 'space' ? 1 : 0;
     else if (language === 'nonLatin')
       nonLatin += shape === 'caseless' && key.length > LONGEST_CASELESS_NAME ? key.length / 2 : 1;
-  }
+  });
   const listed = german + foreign;
   if (nonLatin >= 3 && nonLatin > 2 * (english + listed)) return 'nonLatin';
   const abroad = listed + (unlisted >= 3 || listed > 0 ? unlisted / 2 : 0);
@@ -50,39 +56,41 @@ function languageOf(tokens: readonly Token[], lead: number): Language | undefine
   return english - abroad >= lead ? 'english' : undefined;
 }
 
-function casingOf(tokens: readonly Token[]): Sentence['casing'] {
+function casingOf(uses: readonly Use[]): Sentence['casing'] {
   let [upper, capital, lower] = [0, 0, 0];
-  for (const { word } of tokens) {
-    if (word.key.length < 2 || word.shape === 'caseless') continue;
+  uses.forEach(({ word }) => {
+    if (word.key.length < 2 || word.shape === 'caseless') return;
     if (word.shape === 'upper') upper += 1;
     else if (word.shape === 'capital') capital += 1;
     // Headings leave their small words in lower case.
     else if (word.inEnglish !== 'never' || word.key.length > 4 || word.trails === 'stateVerb') lower += 1;
-  }
+  });
   if (upper > capital + lower && upper > 1) return 'shouting';
   return lower === 0 && capital > 1 ? 'heading' : 'plain';
 }
 
-export function inSentences(tokens: readonly Token[]): Use[] {
-  const groups: Token[][] = [];
-  for (const token of tokens) {
-    if (token.gap === 'sentence') groups.push([]);
-    groups[groups.length - 1]?.push(token);
+/** A stranger stands out only among listed words. In French, say, half the sentence would be hidden. */
+function readAbroad(uses: readonly Use[], language: Language): void {
+  const listed = uses.filter(({ word }) => word.language === 'german' || word.language === 'foreign').length;
+  const standOut = listed >= LISTED_PER_STRANGER * uses.filter(({ word }) => word.abroad() === 'unknown').length;
+  for (const use of uses) {
+    if (language === 'nonLatin' && use.word.language !== 'nonLatin') continue;
+    const wordClass = use.word.abroad();
+    use.wordClass = wordClass === 'unknown' && !standOut ? 'coined' : wordClass;
   }
-  const overall = languageOf(tokens, 1) ?? 'english';
-  const uses: Use[] = [];
-  for (const group of groups) {
-    const language = languageOf(group, CLEAR_LEAD) ?? overall;
-    const sentence = { language, casing: casingOf(group) };
-    let previous: Use | undefined;
-    for (const { start, end, word, gap, clitic } of group) {
-      const readAsEnglish = language === 'english' || (language === 'nonLatin' && word.language !== 'nonLatin');
-      const wordClass = readAsEnglish ? word.inEnglish : word.abroad;
-      const use: Use = { start, end, word, gap, clitic, sentence, wordClass, previous, next: undefined };
-      if (previous) previous.next = use;
-      uses.push(use);
-      previous = use;
-    }
-  }
+}
+
+/** Settles each sentence's language and casing, which the tokeniser leaves as plain English. */
+export function inSentences(uses: Use[]): Use[] {
+  const overall = languageOf(uses, 1) ?? 'english';
+  let first = 0;
+  uses.forEach(({ next, sentence }, at) => {
+    if (next) return;
+    const group = uses.slice(first, at + 1);
+    first = at + 1;
+    sentence.language = languageOf(group, CLEAR_LEAD) ?? overall;
+    sentence.casing = casingOf(group);
+    if (sentence.language !== 'english') readAbroad(group, sentence.language);
+  });
   return uses;
 }

@@ -4,7 +4,8 @@ import { isEnglish } from '../lexicon/spelling';
 import { GRAMMAR } from '../lexicon/vocabulary';
 import { classAbroad, classInEnglish, isForeignGrammar, isLatin, type WordClass } from '../lexicon/wordClass';
 import { cueAfter, cueBefore, type CueAfter, type CueBefore } from '../people/cues';
-import { wordsOf, type Range } from './words';
+import type { Use } from './sentences';
+import { wordsOf } from './words';
 
 /** All that one spelling tells, wherever it stands. */
 export interface Word {
@@ -12,7 +13,8 @@ export interface Word {
   shape: 'lower' | 'capital' | 'upper' | 'caseless';
   language: 'english' | 'german' | 'foreign' | 'unlisted' | 'nonLatin' | 'any';
   inEnglish: WordClass;
-  abroad: WordClass;
+  /** Worked out only if a sentence needs it. */
+  abroad: () => WordClass;
   /** What it says of the word that follows it, and of the word before it. */
   leads: CueBefore | undefined;
   trails: CueAfter | undefined;
@@ -21,18 +23,10 @@ export interface Word {
 /** What separates a word from the one before. */
 export type Gap = 'space' | 'hyphen' | 'comma' | 'ampersand' | 'clitic' | 'other' | 'sentence';
 
-export interface Token extends Range {
-  word: Word;
-  gap: Gap;
-  /** Followed by 's, 'll or the like. */
-  clitic: boolean;
-}
+const CLITIC = /^['’][a-z]/i;
+const SENTENCE_END = /[.!?:…\n。！？¿¡•“"\u2600-\u2bff\ud83c-\ud83e]/; // Emoji end one too.
 
-const CLITIC = /^['’]\p{L}/u;
-const SENTENCE_END = /[.!?:…\n。！？¿¡•“"]|\p{Extended_Pictographic}/u;
-
-function gapOf(between: string, previous: Token | undefined): Gap {
-  if (!previous) return 'sentence';
+function gapOf(between: string, previous: Use): Gap {
   if (between === ' ') return 'space';
   if (between === '-') return 'hyphen';
   const abbreviated =
@@ -56,24 +50,25 @@ function shapeOf(spelling: string): Word['shape'] {
 
 function languageOf(lexicon: Lexicon, key: string, inEnglish: WordClass): Word['language'] {
   if (!isLatin(key)) return inEnglish === 'never' && /\d/.test(key) ? 'any' : 'nonLatin';
-  const english = GRAMMAR.has(key) || isEnglish(lexicon, key);
   if (isForeignGrammar(lexicon, key)) {
-    if (GRAMMAR.has(key) || lexicon.commonWords.has(key) || inEnglish === 'name') return 'any';
+    if (GRAMMAR.has(key) || lexicon.commonWords.has(key) || inEnglish === 'name' || lexicon.mostlyNames.has(key))
+      return 'any';
     return lexicon.germanGrammar.has(key) ? 'german' : 'foreign';
   }
-  if (english) return key.length > 1 ? 'english' : 'any';
+  if (isEnglish(lexicon, key)) return key.length > 1 ? 'english' : 'any';
   if (inEnglish === 'name' || inEnglish === 'never') return 'any';
   return lexicon.foreignWords.has(key) ? 'foreign' : 'unlisted';
 }
 
 /** Splits text into words. Each spelling is looked up once, since a journal repeats its words. */
-export function createTokeniser(lexicon: Lexicon): (text: string) => Token[] {
+export function createTokeniser(lexicon: Lexicon): (text: string) => Use[] {
   const seen = new Map<string, Word>();
 
   function wordFor(spelling: string): Word {
     let word = seen.get(spelling);
     if (!word) {
-      const key = foldText(spelling);
+      const key = /^[a-z]+$/.test(spelling) ? spelling : foldText(spelling);
+      let abroad: WordClass | undefined;
       const leads = cueBefore(key);
       const inEnglish = leads === 'title' || leads === 'relation' ? 'never' : classInEnglish(lexicon, key);
       word = {
@@ -81,7 +76,7 @@ export function createTokeniser(lexicon: Lexicon): (text: string) => Token[] {
         shape: shapeOf(spelling),
         language: languageOf(lexicon, key, inEnglish),
         inEnglish,
-        abroad: classAbroad(lexicon, key, inEnglish),
+        abroad: () => (abroad ??= classAbroad(lexicon, key, inEnglish)),
         leads,
         trails: cueAfter(key),
       };
@@ -91,12 +86,25 @@ export function createTokeniser(lexicon: Lexicon): (text: string) => Token[] {
   }
 
   return (text) => {
-    let previous: Token | undefined;
+    let last: Use | undefined;
     return wordsOf(text).map(({ start, end }) => {
-      const gap = gapOf(text.slice(previous?.end, start), previous);
+      const gap = last ? gapOf(text.slice(last.end, start), last) : 'sentence';
       const clitic = text[end] !== ' ' && CLITIC.test(text.slice(end, end + 2));
-      previous = { start, end, word: wordFor(text.slice(start, end)), gap, clitic };
-      return previous;
+      const word = wordFor(text.slice(start, end));
+      const previous = gap === 'sentence' ? undefined : last;
+      last = {
+        start,
+        end,
+        word,
+        gap,
+        clitic,
+        wordClass: word.inEnglish,
+        previous,
+        next: undefined,
+        sentence: previous?.sentence ?? { language: 'english', casing: 'plain' },
+      };
+      if (previous) previous.next = last;
+      return last;
     });
   };
 }

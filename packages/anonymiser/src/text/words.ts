@@ -5,10 +5,12 @@ export interface Range {
 
 /** Chinese, Japanese and Thai put no spaces between words, and Korean joins particles to them. */
 const UNSPACED = '\\u0e01-\\u0e4e\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3';
-const LETTER = `(?![${UNSPACED}])[\\p{L}\\p{N}]`;
-const CLITIC = `(?:[sSdDmM]|ll|LL|ve|VE|re|RE)(?!${LETTER})`;
+/** Only one \p class, since each takes milliseconds to compile. The two marks left out belong to emoji. */
+const LETTER = `(?![${UNSPACED}\\ufe0f\\u20e3])[\\p{L}\\p{N}\\p{M}]`;
+const AFTER_APOSTROPHE = '[a-zA-Z\\d\\xc0-\\u05ea]';
+const CLITIC = `(?:[sSdDmM]|ll|LL|ve|VE|re|RE)(?!${AFTER_APOSTROPHE})`;
 const WORD = new RegExp(
-  `([${UNSPACED}]+|${LETTER}(?:${LETTER}|(?!\\ufe0f)\\p{M}|['’](?!${CLITIC})(?=${LETTER}))*)(?:['’]${CLITIC})?`,
+  `([${UNSPACED}]+|(?!['’])(?:${LETTER}|['’](?!${CLITIC})(?=${AFTER_APOSTROPHE}))+)(?:['’]${CLITIC})?`,
   'gu',
 );
 
