@@ -1,5 +1,4 @@
-import { fingerprintOf, foldText, LIMITS, UNSPACED_SCRIPTS, type Echo, type SceneCard } from '@growth-journal/contract';
-import { getRecords, type Reader } from './store';
+import { fingerprintOf, foldText, UNSPACED_SCRIPTS, type Echo, type Moment } from '@growth-journal/contract';
 
 const WORD = new RegExp(`[${UNSPACED_SCRIPTS}]|(?:(?![${UNSPACED_SCRIPTS}])[\\p{L}\\p{M}\\p{N}'’])+`, 'gu');
 const ECHO_WORDS = 3;
@@ -15,23 +14,18 @@ function runsOf(text: string): { fingerprint: string; start: number; end: number
   }));
 }
 
+/** Every run of words in a moment that a card could repeat. */
+export function possibleEchoes({ id, text }: Pick<Moment, 'id' | 'text'>): Echo[] {
+  return runsOf(text).map(({ fingerprint }) => ({ momentId: id, fingerprint }));
+}
+
 /**
- * Notes where a card's wording repeats words of the given moments. It is done whenever the wording is written,
- * because once a moment has been deleted and purged there is nothing left to compare with.
+ * For each run in a card's wording, the first candidate that holds it. One is enough: while that moment may be sent,
+ * the words are no secret. It is noted when the wording is written, since a purged moment leaves nothing to compare with.
  */
-export async function echoesIn(
-  db: Reader,
-  card: Pick<SceneCard, 'title' | 'mentalLoop' | 'newPath' | 'echoes'>,
-  momentIds: readonly string[],
-): Promise<Echo[]> {
-  const own = new Set([card.title, card.mentalLoop, card.newPath].flatMap(runsOf).map((run) => run.fingerprint));
-  const moments = await getRecords(db, 'moment', [...momentIds, ...card.echoes.map(({ momentId }) => momentId)]);
-  const found = moments.flatMap(({ id, text }) =>
-    runsOf(text).map(({ fingerprint }) => ({ momentId: id, fingerprint })),
-  );
-  const echoes = [...found, ...card.echoes].filter(({ fingerprint }) => own.has(fingerprint));
-  const distinct = new Map(echoes.map((echo) => [echo.momentId + echo.fingerprint, echo]));
-  return [...distinct.values()].slice(-LIMITS.cardEvidence);
+export function echoesIn(wording: readonly string[], candidates: readonly Echo[]): Echo[] {
+  const unplaced = new Set(wording.flatMap(runsOf).map(({ fingerprint }) => fingerprint));
+  return candidates.filter(({ fingerprint }) => unplaced.delete(fingerprint));
 }
 
 /** The wording with an ellipsis in place of each of the echoes. */

@@ -1,21 +1,17 @@
-import { evidenceIds, instantAt, type CheckIn, type SceneCard } from '@growth-journal/contract';
-import { echoesIn } from './echoes';
-import { getRecord, keepDraft, listChildren, type Journal, type Transaction } from './store';
+import { evidenceIds, instantAt, type CheckIn, type Echo, type SceneCard } from '@growth-journal/contract';
+import { echoesIn, possibleEchoes } from './echoes';
+import { getRecord, getRecords, keepDraft, listChildren, type Journal, type Transaction } from './store';
 
 export type CardWording = Partial<Pick<SceneCard, 'title' | 'mentalLoop' | 'newPath' | 'steps' | 'dimensionId'>>;
 
 type CardPatch = (card: SceneCard, now: string) => Partial<SceneCard>;
 
-/** `drawnFrom` are moments beyond the card's evidence that its new wording may echo. */
-async function patchCard(
-  tx: Transaction,
-  id: string,
-  patch: CardPatch,
-  drawnFrom: readonly string[] = [],
-): Promise<void> {
+async function patchCard(tx: Transaction, id: string, patch: CardPatch): Promise<void> {
   const card = await tx.require('sceneCard', id);
   const changes = patch(card, instantAt(tx.nowMs));
-  const echoes = await echoesIn(tx, { ...card, ...changes }, [...evidenceIds(card), ...drawnFrom]);
+  const { title, mentalLoop, newPath } = { ...card, ...changes };
+  const inEvidence = (await getRecords(tx, 'moment', evidenceIds(card))).flatMap(possibleEchoes);
+  const echoes = echoesIn([title, mentalLoop, newPath], [...card.echoes, ...(changes.echoes ?? []), ...inEvidence]);
   await tx.edit([card], { ...changes, echoes });
 }
 
@@ -44,9 +40,9 @@ export function tryCard(journal: Journal, id: string, newPath: string): Promise<
 export function settlePlan(
   journal: Journal,
   id: string,
-  { newPath, drawnFrom }: { newPath: string; drawnFrom?: string[] },
+  { newPath, echoes }: { newPath: string; echoes: Echo[] },
 ): Promise<void> {
-  return journal.write((tx) => patchCard(tx, id, (_card, now) => ({ newPath, planSettledAt: now }), drawnFrom));
+  return changeCard(journal, id, (_card, now) => ({ newPath, echoes, planSettledAt: now }));
 }
 
 /** A `notMeReason`, even an empty one, tells later searches that the card was wrong. */

@@ -9,7 +9,15 @@ import {
   type SceneCard,
 } from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
-import { allTags, getRecord, getRecords, RuleError, withoutEchoes, type Reader } from '@growth-journal/journal';
+import {
+  allTags,
+  getRecord,
+  getRecords,
+  possibleEchoes,
+  RuleError,
+  withoutEchoes,
+  type Reader,
+} from '@growth-journal/journal';
 
 /** Reads moments for sending: oldest first, and none that is deleted or kept from Endo. */
 export async function sendableMoments(db: Reader, ids: readonly string[]): Promise<Moment[]> {
@@ -53,13 +61,14 @@ function mapCardText<Text>({ title, mentalLoop, newPath }: CardText, map: (text:
   return { title: map(title), mentalLoop: map(mentalLoop), newPath: map(newPath) };
 }
 
-/** A card's wording, less whatever echoes a moment that has since been kept from Endo or deleted. */
+/** A card's wording, less whatever echoes words that have since been kept from Endo, deleted or edited away. */
 export async function cardWording(db: Reader, card: SceneCard): Promise<CardText> {
   const sendable = await sendableMoments(
     db,
     card.echoes.map(({ momentId }) => momentId),
   );
-  const withdrawn = card.echoes.filter(({ momentId }) => !sendable.some(({ id }) => id === momentId));
+  const standing = new Set(sendable.flatMap(possibleEchoes).map(({ fingerprint }) => fingerprint));
+  const withdrawn = card.echoes.filter(({ fingerprint }) => !standing.has(fingerprint));
   return mapCardText(card, (text) => withoutEchoes(text, withdrawn));
 }
 

@@ -9,6 +9,7 @@ import {
   SCENES,
   shorten,
   stampAfter,
+  type Echo,
   type Evidence,
   type FoundCard,
   type SceneCard,
@@ -74,7 +75,7 @@ function wordingOf(
 export async function saveCards(
   tx: Transaction,
   qualityId: string,
-  { cards, demo }: { cards: FoundCard[]; demo: boolean },
+  { cards, demo, echoes }: { cards: FoundCard[]; demo: boolean; echoes: Echo[] },
   context: ScenesContext,
 ): Promise<SavedCards> {
   await tx.require('quality', qualityId);
@@ -101,7 +102,7 @@ export async function saveCards(
         qualityId,
         dimensionId,
         ...wording,
-        echoes: await echoesIn(tx, { ...wording, echoes: [] }, evidenceIds(found)),
+        echoes: echoesIn([wording.title, wording.mentalLoop, wording.newPath], echoes),
         ...found,
         evidenceAt: createdAt,
         createdAt,

@@ -1,5 +1,7 @@
 import { scenesRoute } from '@growth-journal/contract';
+import { possibleEchoes } from '@growth-journal/journal';
 import type { Endo } from '../endo';
+import { mapInSlices } from '../pacing';
 import { prepareScenes } from './context';
 import { saveCards, type SavedCards } from './saveCards';
 
@@ -19,6 +21,8 @@ export async function findScenes(
   const reading = { read: context.sent.size, total: context.total };
   onReading?.(reading);
   const { reply, demo } = await endo.ask(scenesRoute, context.request, { signal });
-  const saved = await endo.journal.write((tx) => saveCards(tx, qualityId, { ...reply, demo }, context));
+  // A card can repeat any moment that was sent, cited or not, and deleted since or not.
+  const echoes = (await mapInSlices([...context.sent.values()], ({ moment }) => possibleEchoes(moment))).flat();
+  const saved = await endo.journal.write((tx) => saveCards(tx, qualityId, { ...reply, demo, echoes }, context));
   return { ...saved, ...reading };
 }

@@ -1,5 +1,12 @@
-import { evidenceIds, LIMITS, MOST_CHECK_INS_SENT, shorten, smallerStepRoute } from '@growth-journal/contract';
-import { listMoments } from '@growth-journal/journal';
+import {
+  evidenceIds,
+  LIMITS,
+  MOST_CHECK_INS_SENT,
+  shorten,
+  smallerStepRoute,
+  type Echo,
+} from '@growth-journal/contract';
+import { echoesIn, listMoments, possibleEchoes } from '@growth-journal/journal';
 import type { Endo } from '../endo';
 import { cardWording, hideCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
 import { dayOfCheckIn } from './progress';
@@ -8,8 +15,8 @@ import type { SceneView } from './views';
 export interface SmallerStep {
   newPath: string;
   why: string;
-  /** The moments that it was written from. */
-  drawnFrom: string[];
+  /** Noted now, since a moment may be deleted before the step is accepted. */
+  echoes: Echo[];
   demo: boolean;
 }
 
@@ -41,10 +48,7 @@ export async function proposeSmallerStep(
     moments: moments.map((moment) => outgoingMoment(exchange, moment)),
   };
   const { reply, demo } = await endo.ask(smallerStepRoute, request, { signal });
-  return {
-    newPath: shorten(exchange.restore(reply.newPath), LIMITS.cardText),
-    why: exchange.restore(reply.why),
-    drawnFrom: moments.map(({ id }) => id),
-    demo,
-  };
+  const newPath = shorten(exchange.restore(reply.newPath), LIMITS.cardText);
+  const echoes = echoesIn([newPath], moments.flatMap(possibleEchoes));
+  return { newPath, why: exchange.restore(reply.why), echoes, demo };
 }
