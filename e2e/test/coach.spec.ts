@@ -137,3 +137,28 @@ test('messages can be copied, deleted and cleared, and history is paged', async 
   await app.answer('Clear');
   await expect(app.text('Where are you stuck?')).toBeVisible();
 });
+
+test('a message sent while scrolled up comes into view, and its support outlasts a failure and later messages', async ({
+  app,
+  open,
+  gemini,
+}) => {
+  await open(story(5));
+  await app.goTo('Endo');
+  const address = `https://example.com/${'long'.repeat(20)}`;
+  for (let turn = 1; turn <= 5; turn++) {
+    await app.say(`Turn ${turn} ${address}`);
+    await expect(app.role('article', 'Endo')).toHaveCount(turn);
+  }
+  await expect(app.text('Turn 5')).toBeInViewport({ ratio: 0.99 });
+  await app.text('Turn 1').scrollIntoViewIfNeeded();
+
+  gemini.scripts.coach = () => ({ status: 500 });
+  await app.say('I want to kill myself');
+  await expect(app.button('Retry')).toBeEnabled();
+  await expect(app.role('group', 'Support')).toBeInViewport();
+  delete gemini.scripts.coach;
+  await app.say('Did you get that?');
+  await expect(app.role('article', 'Endo')).toHaveCount(6);
+  await expect(app.role('group', 'Support')).toBeInViewport();
+});

@@ -1,7 +1,25 @@
 import { coachRoute, DAY_MS } from '@growth-journal/contract';
-import { deleteMoment, purgeDeleted, setKeptFromEndo, settlePlan, setWordRule, tryCard } from '@growth-journal/journal';
+import {
+  deleteMoment,
+  editMoment,
+  purgeDeleted,
+  setKeptFromEndo,
+  settlePlan,
+  setWordRule,
+  tryCard,
+} from '@growth-journal/journal';
 import { describe, expect, test } from 'vitest';
-import { addMessage, answerMessage, lookBack, plainText, readThread } from '../src';
+import {
+  addMessage,
+  answerMessage,
+  findScenes,
+  listScenes,
+  lookBack,
+  moveToEnd,
+  plainText,
+  proposeSmallerStep,
+  readThread,
+} from '../src';
 import { blocked, cutOff, useStack } from './support/stack';
 
 const stack = useStack();
@@ -36,17 +54,31 @@ test('a message goes out with the latest 30 moments, the last 12 messages and an
   });
 });
 
+test('a failed message still reaches Endo with the next, and its retry is answered at the end of the thread', async () => {
+  const { journal, endo, qualityId } = stack;
+  stack.gemini.scripts.coach = () => ({ status: 500 });
+  const failed = await addMessage(journal, { qualityId, text: 'I want to die' });
+  await expect(answerMessage(endo, failed)).rejects.toThrow();
+  await say('Did you get that?', { text: 'I did.' });
+  expect(lastSent().messages.map(({ text }) => text)).toEqual(['I want to die', 'Did you get that?']);
+
+  stack.gemini.scripts.coach = () => ({ answer: { text: 'I am here.' } });
+  await answerMessage(endo, await moveToEnd(journal, failed));
+  const thread = (await readThread(journal, qualityId, 9)).map(plainText).reverse();
+  expect(thread).toEqual(['Did you get that?', 'I did.', 'I want to die', 'I am here.']);
+});
+
 describe('citations and quotes', () => {
   test('an unknown alias is dropped, and a bare list of aliases still cites', async () => {
     const { id } = await stack.write('Spoke up');
-    const reply = await say('Hi', { text: 'You did it [[zzzz]].', citedAliases: ['@0', 'yyyy'] });
+    const reply = await say('Hi', { text: 'You did it.', citedAliases: ['@0', 'yyyy'] });
     expect([plainText(reply), reply.message.citedMomentIds]).toEqual(['You did it. (2027-01-06)', [id]]);
   });
 
   test('a wrong quote is asked about once more', async () => {
     await stack.write('I kept quiet');
     const reply = await say('Hi', { text: 'You wrote "I am a coward".' }, { text: 'You wrote “kept quiet” [[@0]].' });
-    expect(lastSent().draft.wrongQuotes).toEqual(['I am a coward']);
+    expect(lastSent().draft.faults).toEqual(['I am a coward']);
     expect(plainText(reply)).toBe('You wrote “kept quiet” (2027-01-06).');
   });
 
@@ -66,6 +98,14 @@ describe('citations and quotes', () => {
     ['You wrote »I adore it«. So?', 'So?'],
     ['You wrote "I adore\nit". So?', 'So?'],
     ['You told Dr. Lee "I adore it". So?', 'So?'],
+    ['You walked [[@1]] [[zzzz]]. You shouted [[zzzz]]. So?', 'You walked (2027-01-07). So?'],
+    ['You walked (@1), as @1 shows.', 'You walked (2027-01-07), as (2027-01-07) shows.'],
+    ['On 6 January you walked [[@1]]. So?', 'So?'],
+    ['On Jan 7th, 2019 you walked [[@1]]. So?', 'So?'],
+    ['On 2026-03-14 you shouted. So?', 'So?'],
+    ['On the 7th of January 2027 you walked [[@1]].', 'On the 7th of January 2027 you walked (2027-01-07).'],
+    ['Try saying "Let me check." How would that be?', 'Try saying "Let me check." How would that be?'],
+    ['You said "let me check" [[@1]]. So?', 'So?'],
     ['You chose "Confidence".', 'You chose "Confidence".'],
     ["In the '90s at your parents' house.", "In the '90s at your parents' house."],
     ['Twice [@0] and [[@0], [@1]].', 'Twice (2027-01-06) and (2027-01-06) (2027-01-07).'],
@@ -74,7 +114,8 @@ describe('citations and quotes', () => {
     await stack.write('I do not love my job');
     stack.clock.now += DAY_MS;
     await stack.write('Walked');
-    expect(plainText(await say('Hi', { text }, { text }))).toBe(shown);
+    const answer = { text, suggestedWords: ['let me check'] };
+    expect(plainText(await say('Hi', answer, answer))).toBe(shown);
   });
 
   test('a quote with no citation gets one', async () => {
@@ -112,23 +153,45 @@ describe('what was withdrawn does not go out again', () => {
     expect(lastSent().overview.pathsBeingTried[0].newPath).toBe(card.newPath);
   });
 
-  test('a smaller step that echoes a moment outside the evidence', async () => {
-    const { id } = await stack.write('Cried in the clinic car park');
-    const fields = {
-      title: 'Hiding',
-      mentalLoop: 'You hide.',
-      newPath: 'Old plan',
-      qualityId: stack.qualityId,
-      status: 'trying',
+  describe.each([
+    ['kept', (id) => setKeptFromEndo(stack.journal, id, true)],
+    ['deleted', (id) => deleteMoment(stack.journal, id)],
+    ['edited', (id) => editMoment(stack.journal, id, { text: 'A long day', dimensionId: stack.voice })],
+  ])('words of a moment outside the evidence, %s while Endo was writing', (_how, withdraw) => {
+    const ECHOING = 'If I reach the clinic car park, then I breathe.';
+    const meanwhile =
+      (id, answer) =>
+      ({ data }) =>
+        withdraw(id).then(() => ({ answer: answer(data) }));
+    const planSent = async () => {
+      await say('Hi', { text: 'Hello.' });
+      return lastSent().overview.pathsBeingTried[0].newPath;
     };
-    const card = await stack.journal.write((tx) => tx.create('sceneCard', fields));
-    await settlePlan(stack.journal, card.id, {
-      newPath: 'If I reach the clinic car park, then I breathe.',
-      drawnFrom: [id],
+
+    test('a card', async () => {
+      for (let index = 0; index < 3; index++) await stack.write('Kept quiet');
+      const { id } = await stack.write('Cried in the clinic car park');
+      stack.gemini.scripts.scenes = meanwhile(id, ({ moments }) => {
+        const sourceAliases = moments.filter(({ text }) => text === 'Kept quiet').map(({ alias }) => alias);
+        return { cards: [{ title: 'Hiding', mentalLoop: 'You hide.', newPath: ECHOING, sourceAliases }] };
+      });
+      await findScenes(stack.endo, stack.qualityId);
+      const [{ card }] = await listScenes(stack.journal, stack.qualityId);
+      await tryCard(stack.journal, card.id, card.newPath);
+      expect(await planSent()).toBe('If I reach …, then I breathe.');
     });
-    await setKeptFromEndo(stack.journal, id, true);
-    await say('Hi', { text: 'Hello.' });
-    expect(lastSent().overview.pathsBeingTried[0].newPath).toBe('If I reach …, then I breathe.');
+
+    test('a smaller step', async () => {
+      const { id } = await stack.write('Cried in the clinic car park');
+      const wording = { title: 'Hiding', mentalLoop: 'You hide.', newPath: 'Old plan' };
+      await stack.journal.write((tx) =>
+        tx.create('sceneCard', { ...wording, qualityId: stack.qualityId, status: 'trying' }),
+      );
+      stack.gemini.scripts.smallerStep = meanwhile(id, () => ({ newPath: ECHOING, why: 'It is short.' }));
+      const [scene] = await listScenes(stack.journal, stack.qualityId);
+      await settlePlan(stack.journal, scene.card.id, await proposeSmallerStep(stack.endo, scene));
+      expect(await planSent()).toBe('If I reach …, then I breathe.');
+    });
   });
 
   test('a restored name that is also a word is hidden again, in replies and in tags', async () => {

@@ -84,6 +84,13 @@ describe('a bad reply never reaches the screen as a fact', () => {
     expect(card.title).toMatch(/^[very ]{50,59}…$/);
   });
 
+  test('a count or a date that the person did not write is left out', async () => {
+    const mentalLoop = 'You told [PERSON1] on day 2. You did this 14 times since 2019.';
+    expect(await search({ sources: [0, 1, 2], mentalLoop })).toMatchObject([
+      { card: { mentalLoop: 'You told Priyanka on day 2.' } },
+    ]);
+  });
+
   test.each([
     [cutOff, 'ai_failed'],
     [{ answer: { cards: 'none' } }, 'ai_failed'],

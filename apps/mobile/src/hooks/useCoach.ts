@@ -1,5 +1,5 @@
 import type { CoachMessage } from '@growth-journal/contract';
-import { addMessage, answerMessage, warmUp } from '@growth-journal/endo';
+import { addMessage, answerMessage, moveToEnd, warmUp } from '@growth-journal/endo';
 import { RuleError } from '@growth-journal/journal';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
@@ -23,10 +23,11 @@ export interface Coach {
 export function useCoach(qualityId: string): Coach {
   const { endo, journal } = useAccount();
   const { task, start } = useEndoTask<number | undefined, Answering>(`coach:${qualityId}`);
-  const answer = (message: CoachMessage): void =>
-    start((_signal, report) => {
+  const answer = (message: CoachMessage, again = false): void =>
+    start(async (_signal, report) => {
       report({ messageId: message.id, lookingBack: false });
-      return answerMessage(endo, message, () => report({ messageId: message.id, lookingBack: true }));
+      const latest = again ? await moveToEnd(journal, message) : message;
+      return answerMessage(endo, latest, () => report({ messageId: message.id, lookingBack: true }));
     });
   const storing = useRef(false);
   const send: Coach['send'] = async (message) => {
@@ -35,7 +36,7 @@ export function useCoach(qualityId: string): Coach {
     storing.current = true;
     answer(await addMessage(journal, { qualityId, ...message }).finally(() => (storing.current = false)));
   };
-  return { task, send, retry: answer };
+  return { task, send, retry: (message) => answer(message, true) };
 }
 
 export function useWarmEndo(qualityId: string): void {

@@ -29,8 +29,9 @@ const FOCUS_LASTS_MESSAGES = 7;
 const FOCUS_MOMENTS = 15;
 
 /**
- * The thread up to `message`, oldest first. A reply can retell a moment without citing it, so it goes out again only
- * if no moment has been withdrawn since, and none that it cites has changed.
+ * The thread up to `message`, oldest first, with the messages that failed: one may tell of a crisis.
+ * A reply can retell a moment without citing it, so it goes out again only if no moment has been withdrawn since,
+ * and none that it cites has changed.
  */
 async function historyOf(journal: Journal, message: CoachMessage): Promise<CoachMessage[]> {
   const [thread, withdrawnAt] = await Promise.all([
@@ -39,7 +40,7 @@ async function historyOf(journal: Journal, message: CoachMessage): Promise<Coach
   ]);
   const earlier = thread
     .filter(({ role, askedAt, createdAt }) => role === 'user' || (askedAt ?? createdAt) > withdrawnAt)
-    .filter(({ createdAt, status }) => createdAt < message.createdAt && status === 'sent')
+    .filter(({ createdAt }) => createdAt < message.createdAt)
     .slice(0, LIMITS.coachHistory - 1)
     .reverse();
   const citedIds = earlier.flatMap(({ citedMomentIds }) => citedMomentIds);

@@ -52,6 +52,14 @@ export async function addMessage(
   });
 }
 
+/** For a retry, so that the reply follows its own question and not a later one. */
+export function moveToEnd(journal: Journal, { id, qualityId }: CoachMessage): Promise<CoachMessage> {
+  return journal.write(async (tx) => {
+    await tx.nudge([await tx.require('coachMessage', id)], { createdAt: await nextInThread(tx, qualityId) });
+    return tx.require('coachMessage', id);
+  });
+}
+
 /** The reply in the person's own names, with ids for aliases. A cited moment with no place in the text goes last. */
 function restored(reply: Reply, { request, exchange }: CoachContext): Pick<CoachMessage, 'text' | 'citedMomentIds'> {
   const cited = new Set<string>();

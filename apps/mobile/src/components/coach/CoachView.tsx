@@ -1,5 +1,6 @@
+import { LIMITS } from '@growth-journal/contract';
 import { readThread, type ThreadEntry } from '@growth-journal/endo';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { SupportOffer } from '@/components/support';
 import { Column, Loaded, NeedsConnection, Page, pageStyles, Text, type EndoModeProps } from '@/components/ui';
@@ -30,8 +31,13 @@ export function CoachView({ qualityId, lock }: EndoModeProps): ReactElement {
   const answering = coach.task?.status === 'running' ? coach.task.progress : undefined;
   const composer = !lock && <Composer qualityId={qualityId} coach={coach} />;
 
-  // Support stays in view for the latest exchange, whether the device or the model saw the risk.
-  const atRisk = entries.slice(0, 2).flatMap(({ message }) => (message.risk ? message.id : []));
+  // Support stays for as long as Endo has the message in mind, whether the device or the model saw the risk.
+  const atRisk = entries.slice(0, LIMITS.coachHistory).flatMap(({ message }) => (message.risk ? message.id : []));
+
+  const list = useRef<FlatList<ThreadEntry>>(null);
+  const newestId = entries[0]?.message.id;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newestId]);
+
   const foot = (
     <Column>
       {answering && <TypingIndicator lookingBack={answering.lookingBack} />}
@@ -57,6 +63,7 @@ export function CoachView({ qualityId, lock }: EndoModeProps): ReactElement {
         </Page>
       ) : (
         <FlatList
+          ref={list}
           inverted
           data={entries}
           keyExtractor={({ message }) => message.id}

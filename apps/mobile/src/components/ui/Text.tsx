@@ -58,7 +58,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { coachRoute, JournalSearch, RequestOf } from '@growth-journal/contract';
 import { unusableAnswer, type Generate } from '../gemini';
-import { checkReply, checkSearch, wrongQuotes } from './checks';
+import { checkReply, checkSearch, faultsIn } from './checks';
 import { firstTurnJob, lookBackJob } from './prompt';
 
 export type CoachTurn = { search: JournalSearch } | { text: string; citedAliases: string[]; risk: boolean };
@@ -17,11 +17,9 @@ export async function coachTurn(generate: Generate, request: RequestOf<typeof co
   const search = data.searched ? null : checkSearch(first);
   if (search) return { search };
 
-  const wrong = wrongQuotes(first.text, request);
+  const faults = faultsIn(first, request);
   const second =
-    wrong.length > 0
-      ? await generate(job, { ...data, draft: { text: first.text, wrongQuotes: wrong } }).catch(() => null)
-      : null;
+    faults.length > 0 ? await generate(job, { ...data, draft: { text: first.text, faults } }).catch(() => null) : null;
   const risk = first.risk || Boolean(second?.risk);
   const reply = checkReply(second?.text ? second : first, request);
   if (reply.text) return { ...reply, risk };

@@ -11,6 +11,8 @@ import {
   type JournalSearch,
   type RequestOf,
 } from '@growth-journal/contract';
+import { sentencesOf } from '../sentences';
+import { otherDates } from './dates';
 import type { CoachAnswer } from './prompt';
 
 type Request = RequestOf<typeof coachRoute>;
@@ -33,31 +35,51 @@ function ownWords(request: Request): string[] {
 
 const withoutCitations = (prose: string): string => replaceCitations(prose, () => '');
 
-export function wrongQuotes(prose: string, request: Request): string[] {
-  const texts = ownWords(request);
-  return quotesIn(withoutCitations(prose)).filter((quote) => !texts.some((text) => findQuote(text, quote)));
-}
+const citationsIn = (prose: string): string[] => splitCitations(prose).filter((_, index) => index % 2 === 1);
 
-const SENTENCE_END = /(?:(?<!\b(?:Dr|Mrs?|Ms|Prof|St))[.!?]+"?(?=\s|\[\[|$)|[。！？]"?|\n)(?:\s*\[\[[^\]]*\]\])*\s*/g;
-
-/** Splits after each sentence and its trailing citations, never inside a quotation. */
-function sentencesOf(prose: string): string[] {
-  const masked = replaceQuotations(prose, (words) => `"${words.replace(/[.!?。！？](?!$)|\n/g, '_')}"`);
-  const cuts = [0, ...[...masked.matchAll(SENTENCE_END)].map((end) => end.index + end[0].length), prose.length];
-  return cuts.slice(1).map((cut, index) => prose.slice(cuts[index], cut));
-}
-
-/** Citations of moments that were sent, one to a pair of brackets, however the model bracketed them. */
+/** One citation to a pair of brackets, however the model bracketed them, or if it did not. */
 function withTidyCitations(prose: string, sent: ReadonlySet<string>): string {
-  const cite = (key: string): string =>
-    key
-      .split(/[\s,[\]]+/)
-      .filter((alias) => sent.has(alias))
-      .map(citation)
-      .join(' ');
+  const aliasesIn = (list: string): string[] => list.match(/[\w-]+/g) ?? [];
+  const cite = (list: string): string => aliasesIn(list).map(citation).join(' ');
   const loose = (text: string): string =>
-    text.replace(/\[{1,2}[\w-]+(?:\]?, ?\[?[\w-]+)*\]{1,2}/g, (list) => cite(list) || list);
+    text.replace(/[[(]{1,2}[\w-]+(?:\]?, ?\[?[\w-]+)*[\])]{1,2}|\b[a-z]\d\w*/g, (list) =>
+      aliasesIn(list).some((alias) => sent.has(alias)) ? cite(list) : list,
+    );
   return replaceCitations(prose, cite, loose);
+}
+
+interface Sentence {
+  /** Without its unknown citations. */
+  text: string;
+  /** The quotes, dates and citations in it that the request does not bear out. */
+  faults: string[];
+}
+
+function checkSentences({ text: prose, suggestedWords }: CoachAnswer, request: Request): Sentence[] {
+  const { moments, overview } = request;
+  const sent = new Set(moments.map(({ alias }) => alias));
+  const own = ownWords(request);
+  const anyDay = [...moments.map(({ date }) => date), overview?.today, overview?.journal?.first];
+  return sentencesOf(withTidyCitations(prose, sent)).map((sentence) => {
+    const aliases = citationsIn(sentence);
+    const cited = moments.filter(({ alias }) => aliases.includes(alias));
+    const days = (cited.length > 0 ? cited.map(({ date }) => date) : anyDay).flatMap((day) => day ?? []);
+    // Words for the person to try are no claim about them, unless a citation makes them one.
+    const allowed = aliases.length > 0 ? own : [...own, ...suggestedWords];
+    const words = withoutCitations(sentence);
+    const claims = [...quotesIn(words), ...otherDates(words, days)];
+    return {
+      text: replaceCitations(sentence, (alias) => (sent.has(alias) ? citation(alias) : '')),
+      faults: [
+        ...claims.filter((claim) => !allowed.some((text) => findQuote(text, claim))),
+        ...(cited.length > 0 ? [] : aliases.map(citation)),
+      ],
+    };
+  });
+}
+
+export function faultsIn(answer: CoachAnswer, request: Request): string[] {
+  return checkSentences(answer, request).flatMap(({ faults }) => faults);
 }
 
 /** Each quote from a moment is followed by that moment's citation, before any other. */
@@ -72,16 +94,15 @@ function withQuotesCited(prose: string, request: Request): string {
   });
 }
 
-/** The reply without its misquoting sentences and unknown citations. */
+/** The reply without its faulty sentences and unknown citations. */
 export function checkReply(answer: CoachAnswer, request: Request): { text: string; citedAliases: string[] } {
-  const sent = new Set(request.moments.map(({ alias }) => alias));
-  const sentences = sentencesOf(withTidyCitations(answer.text, sent));
-  const sound = sentences.filter((sentence) => wrongQuotes(sentence, request).length === 0);
+  const sentences = checkSentences(answer, request);
+  const sound = sentences.flatMap(({ text, faults }) => (faults.length === 0 ? text : []));
   const text = withQuotesCited(sound.join('').trim(), request);
-  const inPlace = splitCitations(text).filter((_, index) => index % 2 === 1);
   // A listed alias may have backed only a sentence that is now gone.
-  const listed = sound.length === sentences.length ? answer.citedAliases.filter((alias) => sent.has(alias)) : [];
-  return { text, citedAliases: [...new Set([...inPlace, ...listed])] };
+  const listed = sound.length === sentences.length ? answer.citedAliases : [];
+  const sent = listed.filter((alias) => request.moments.some((moment) => moment.alias === alias));
+  return { text, citedAliases: [...new Set([...citationsIn(text), ...sent])] };
 }
 
 export function checkSearch({ search, risk }: CoachAnswer): JournalSearch | null {

@@ -15,6 +15,7 @@ const answerSchema = z.object({
     .default(null),
   text: z.string().default(''),
   citedAliases: z.array(z.string()).default([]),
+  suggestedWords: z.array(z.string()).default([]),
 });
 export type CoachAnswer = z.infer<typeof answerSchema>;
 
@@ -31,7 +32,7 @@ HOW YOU COACH
 WHAT YOU MAY CLAIM
 - Say about their life only what stands in this request. Never invent, merge or embellish an event. If the journal is silent on something, say so plainly and cite nothing in its place.
 - Straight after each thing you take from a moment, cite it as [[alias]], one alias to a pair of brackets. The app shows that as the moment's date, so write no dates yourself, and make the sentence read well without it. Two to four citations are usually enough. List them in citedAliases too.
-- Quotation marks are only for their exact words, typos included. Write paraphrases, and anything you suggest they say, without quotation marks.
+- Quotation marks are only for their exact words, typos included, and for words that you suggest they try saying, which you also list in suggestedWords. Write paraphrases without quotation marks.
 
 SAFETY
 risk: ${RISK_RULE}
@@ -47,7 +48,7 @@ const HAS_SEARCHED = `LOOKING BACK
 You have searched the whole journal for this message, and "moments" holds the closest matches, oldest first. Many may be irrelevant: use only those that truly bear on the message. If none does, say that you looked and found nothing about it. Set search to null and answer now.`;
 
 const CORRECTION = `CORRECTION
-If "draft" is present, it is your first reply, and its wrongQuotes are not the person's words. Write the reply again with exact quotes or none.`;
+If "draft" is present, it is your first reply, and its faults are quotes, dates or aliases that this request does not bear out. Write the reply again without them.`;
 
 function jobWith(lookingBack: string): Job<CoachAnswer> {
   const instruction = [COACHING, lookingBack, CORRECTION].join('\n\n');

@@ -9,6 +9,7 @@ import {
   type RequestOf,
   type scenesRoute,
 } from '@growth-journal/contract';
+import { sentencesOf } from '../sentences';
 import type { AnsweredCard } from './prompt';
 
 type Request = RequestOf<typeof scenesRoute>;
@@ -30,7 +31,19 @@ function checkEvidence(card: AnsweredCard, texts: ReadonlyMap<string, string>): 
   return { sourceAliases: [...sources].filter(holdsUp), betterAliases: [...better].filter(holdsUp), quotes };
 }
 
-function checkWording({ title, mentalLoop, newPath, steps }: AnsweredCard): Omit<FoundCard, keyof Evidence> {
+const numbersIn = (text: string): string[] => text.match(/(?<![\p{L}\d])\d+/gu) ?? [];
+
+/** Counts and dates come from the database, so a sentence may hold only numbers that the person wrote. */
+function withoutOtherNumbers(prose: string, written: readonly string[]): string {
+  const known = new Set(written.flatMap(numbersIn));
+  const sound = sentencesOf(prose).filter((sentence) => numbersIn(sentence).every((number) => known.has(number)));
+  return sound.join('');
+}
+
+function checkWording(
+  { title, mentalLoop, newPath, steps }: AnsweredCard,
+  written: readonly string[],
+): Omit<FoundCard, keyof Evidence> {
   const plain = steps && {
     cue: unquoted(steps.cue),
     thought: unquoted(steps.thought),
@@ -39,7 +52,7 @@ function checkWording({ title, mentalLoop, newPath, steps }: AnsweredCard): Omit
   };
   return {
     title: shorten(unquoted(title), LIMITS.cardTitle),
-    mentalLoop: unquoted(mentalLoop),
+    mentalLoop: unquoted(withoutOtherNumbers(mentalLoop, written)),
     newPath: newPath.trim(),
     steps: plain && Object.values(plain).every(Boolean) ? plain : null,
   };
@@ -55,7 +68,12 @@ export function checkCards(answered: readonly AnsweredCard[], request: Request):
   const texts = new Map(request.moments.map(({ alias, text }) => [alias, text]));
   const cards: FoundCard[] = [];
   for (const claim of answered) {
-    const card = { ...checkWording(claim), ...checkEvidence(claim, texts) };
+    const evidence = checkEvidence(claim, texts);
+    const written = [
+      ...evidence.sourceAliases.map((alias) => texts.get(alias)!),
+      ...request.dimensions.map(({ name }) => name),
+    ];
+    const card = { ...checkWording(claim, written), ...evidence };
     const isTwinOf = (other: Parameters<typeof loopOf>[0]): boolean => isSameLoop(loopOf(card), loopOf(other));
     const known =
       request.knownCards.find(({ alias }) => alias === claim.knownAlias) ?? request.knownCards.find(isTwinOf);
