@@ -31,5 +31,7 @@ module.exports = {
   globalSetup: './test/support/globalSetup.js',
   testTimeout: 60_000,
   maxWorkers: 2,
+  // A worker that has compiled the whole app needs more than the default half second to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: ['ios', 'android'].map(project),
 };

@@ -77,7 +77,7 @@ test('Qualities are added, switched, archived, restored and deleted', async ({ a
   await expect(app.role('heading', 'Settings')).toBeVisible();
   await app.tap('Back');
   await expect(app.role('heading', 'Welcome')).toBeVisible();
-  await app.tap('Settings');
+  await app.tap('Restore one');
   await manage('Confidence', 'Restore');
   await app.tap('Back');
   await app.tap('Back');
@@ -132,4 +132,14 @@ test('markup stays text on screen and in the export', async ({ app, open, page }
   const { user, records } = JSON.parse(readFileSync(await download.path(), 'utf8'));
   expect(user.displayName).toBe(PERSON);
   expect(records).toMatchObject({ moment: [{ text }], quality: [{ name: 'Confidence' }], dimension: { length: 2 } });
+});
+
+test("the browser's Back takes a question away with its screen", async ({ app, open, page }) => {
+  await open(story(1));
+  await app.tapRow('Kept quiet');
+  await app.tap('Delete');
+  await expect(app.role('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(app.role('dialog')).toHaveCount(0);
+  await expect(app.row('Kept quiet')).toBeVisible();
 });

@@ -135,3 +135,69 @@ test.describe('in Auckland', () => {
     await expect(other.row('After midnight')).toContainText(/Wed 11 Jun 2025, 00:3\d/);
   });
 });
+
+test('the second tap of a double tap does not land on what the first one brought up', async ({ app, open }) => {
+  await open(story(8));
+  await app.button('Quick Capture').dblclick({ delay: 60 });
+  await app.field('What just happened?').fill('Tapped twice');
+  await app.button('Save').dblclick({ delay: 60 });
+  await expect(app.row('Tapped twice')).toBeVisible();
+
+  await app.goTo('Endo', 'Scenes');
+  await app.tap('Find scenes');
+  await app.tap('Try this path');
+  await app.field('My plan').fill('If so, then I speak');
+  await app.answer('Cancel');
+  await app.tap('Try this path');
+  await app.answer('Start trying');
+  await app.button('Old loop').dblclick({ delay: 60 });
+  await app.tapRow('If so, then I speak');
+  await expect(app.text(/^New path 0 of 1 /)).toBeVisible();
+});
+
+test('a forgotten draft does not silently replace a newer edit from another device', async ({
+  app,
+  open,
+  otherDevice,
+}) => {
+  await open(story(1));
+  const rewrite = async (device, text, leave) => {
+    await device.tapRow('Kept quiet');
+    await device.tap('Edit');
+    await device.field('What happened?').fill(text);
+    await device.tap(leave);
+    await expect(device.role('heading', 'Moment')).toBeVisible();
+    await device.tap('Back');
+    await device.sync();
+  };
+  await rewrite(app, 'Kept quiet.', 'Back');
+  await rewrite(await otherDevice(), 'Kept quiet, and much more', 'Save');
+  await app.sync();
+
+  await app.tapRow('and much more');
+  await app.tap('Edit');
+  await expect(app.text('It now reads: “Kept quiet, and much more”')).toBeVisible();
+  await app.tap('Save');
+  await app.answer('Cancel');
+  await app.field('What happened?').fill('Kept quiet, and much more. Both');
+  await app.tap('Save');
+  await app.answer('Replace');
+  await expect(app.role('heading', 'Moment')).toBeVisible();
+  await expect(app.text('much more. Both')).toBeVisible();
+});
+
+test('Reflect stays in its Quality when another device switches', async ({ app, open, otherDevice }) => {
+  await open(story(0));
+  await app.tap('Reflect');
+  await app.setOffline(true);
+  await app.field('What happened?').fill('Begun under Confidence');
+  const other = await otherDevice();
+  await other.tap('Add a Quality');
+  await other.startQuality('Patience');
+  await other.sync();
+  await app.setOffline(false);
+  await expect(app.page.getByRole('radio', { name: 'Patience', includeHidden: true })).toBeChecked();
+  await app.tap('Save');
+  await expect(app.role('heading', 'Moment')).toBeVisible();
+  await expect(app.text('Speaking Up')).toBeVisible();
+});

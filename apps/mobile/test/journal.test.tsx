@@ -3,6 +3,7 @@ import {
   heading,
   launch,
   network,
+  press,
   pressBackButton,
   quit,
   signIn,
@@ -65,7 +66,7 @@ test('the sample journal gives a Scene Card, and a coach reply whose citation op
   await tap('Scenes', 'tab');
   await tap('Find scenes');
   await screen.findByText(/^Found \d new scene/);
-  await fireEvent.press(await screen.findByRole('button', { name: /Seen in \d+ moments/ }));
+  await press(await screen.findByRole('button', { name: /Seen in \d+ moments/ }));
   await screen.findByText('In your own words');
   await tap('Back');
 
@@ -73,8 +74,17 @@ test('the sample journal gives a Scene Card, and a coach reply whose citation op
   await type('Message to Endo', 'Why do I go quiet in meetings?');
   await tap('Send');
   const [citation] = await within(await screen.findByLabelText('Endo')).findAllByRole('link', { name: /^Moment of/ });
-  await fireEvent.press(citation);
+  await press(citation);
   await heading('Moment');
+});
+
+test('the second tap of a double tap does not close the sheet that the first opened', async () => {
+  await startJournal();
+  await tap('Quick Capture');
+  await tap('Close', 'button', 120);
+  expect(screen.getByLabelText('What just happened?')).toBeOnTheScreen();
+  await tap('Close');
+  expect(screen.queryByLabelText('What just happened?')).toBeNull();
 });
 
 test('with no server, the app opens signed in and keeps what is written', async () => {

@@ -65,10 +65,16 @@ export async function quit() {
 
 export const heading = (name) => screen.findByRole('heading', { name });
 
+let touchedAt = 0;
+
+/** `afterMs` is the time since the last press. */
+export const press = (control, afterMs = 1000) =>
+  fireEvent.press(control, { nativeEvent: { timestamp: (touchedAt += afterMs) } });
+
 /** By the first words of its name, which here also holds any icon's glyph. */
-export async function tap(words, role = 'button') {
+export async function tap(words, role = 'button', afterMs = undefined) {
   const name = new RegExp(`^\\W*${words}\\b`);
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await press(await screen.findByRole(role, { name, disabled: false }), afterMs);
 }
 
 export async function type(label, text) {

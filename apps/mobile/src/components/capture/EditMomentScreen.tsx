@@ -2,15 +2,16 @@ import type { Moment } from '@growth-journal/contract';
 import { carryIntoReflect, editMoment } from '@growth-journal/journal';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, LoadedScreen, Screen } from '@/components/ui';
+import { Button, EmptyState, LoadedScreen, NewerVersion, Screen } from '@/components/ui';
 import { useAccount, useDraft, useJournalWrite, useMoment, useQualityOf, type Drafting } from '@/hooks';
+import { editing, type EditDraft } from '@/lib/editing';
 import { goBack } from '@/lib/navigation';
 import { MomentForm, type MomentDraft } from './MomentForm';
 
 export function EditMomentScreen({ id }: { id: string }): ReactElement {
   const write = useJournalWrite();
   const query = useMoment(id);
-  const drafting = useDraft<MomentDraft>(`about:${id}`);
+  const drafting = useDraft<EditDraft<MomentDraft>>(`about:${id}`);
   const typed = drafting.draft?.text;
 
   if (query.data === null && typed) {
@@ -34,30 +35,27 @@ export function EditMomentScreen({ id }: { id: string }): ReactElement {
   }
   return (
     <LoadedScreen noun="Moment" query={query}>
-      {(moment) => drafting.draft && <Editor moment={moment} drafting={drafting} />}
+      {(moment) => drafting.draft && <Editor moment={moment} stored={drafting} />}
     </LoadedScreen>
   );
 }
 
-function Editor({ moment, drafting }: { moment: Moment; drafting: Drafting<MomentDraft> }): ReactElement {
+function Editor({ moment, stored }: { moment: Moment; stored: Drafting<EditDraft<MomentDraft>> }): ReactElement {
   const { id, text, dimensionId, momentType, resistance, keptFromEndo, tags } = moment;
   const { journal } = useAccount();
   const { quality } = useQualityOf(dimensionId);
+  const saved = { text, dimensionId, momentType, resistance, keptFromEndo, typedTags: tags.join(', ') };
+  const { changes, drafting, overtaken, maySave } = editing(saved, stored);
   return (
     <MomentForm
       title="Edit moment"
+      notice={overtaken && <NewerVersion wording={text} />}
       dimensions={quality?.dimensions ?? []}
-      values={{
-        text,
-        dimensionId,
-        momentType,
-        resistance,
-        keptFromEndo,
-        typedTags: tags.join(', '),
-        ...drafting.draft,
-      }}
+      values={{ ...saved, ...changes }}
       drafting={drafting}
-      onSave={(fields) => editMoment(journal, id, fields).then(goBack)}
+      onSave={async (fields) => {
+        if (await maySave()) await editMoment(journal, id, fields).then(goBack);
+      }}
     />
   );
 }

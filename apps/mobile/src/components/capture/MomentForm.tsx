@@ -12,6 +12,7 @@ export type MomentDraft = Required<Omit<MomentFields, 'tags'>> & { typedTags: st
 
 interface MomentFormProps {
   title: string;
+  notice?: ReactNode;
   dimensions: Dimension[];
   values: MomentDraft;
   drafting: Drafting<MomentDraft>;
@@ -22,7 +23,15 @@ interface MomentFormProps {
 const TYPES = optionsOfWords(momentTypeSchema.options);
 const TAG_SEPARATOR = /[,;，、\n]|\s(?=#)/;
 
-export function MomentForm({ title, dimensions, values, drafting, onSave, children }: MomentFormProps): ReactElement {
+export function MomentForm({
+  title,
+  notice,
+  dimensions,
+  values,
+  drafting,
+  onSave,
+  children,
+}: MomentFormProps): ReactElement {
   const { typedTags, ...fields } = values;
   const { submit, error, isPending, reset } = useSubmission(() =>
     onSave({ ...fields, tags: typedTags.split(TAG_SEPARATOR) }),
@@ -40,6 +49,7 @@ export function MomentForm({ title, dimensions, values, drafting, onSave, childr
   );
   return (
     <Screen title={title} footer={footer} actions={<DiscardDraft drafting={drafting} />}>
+      {notice}
       <Field
         label="What happened?"
         placeholder="What set it off, what you did, how it left you"

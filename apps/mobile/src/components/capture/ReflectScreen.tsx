@@ -2,14 +2,22 @@ import { LIMITS } from '@growth-journal/contract';
 import { addMoment, type NewMoment } from '@growth-journal/journal';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAccount, useDraft, usePreselectedDimension, type QualityWithDimensions } from '@/hooks';
+import { useAccount, useDraft, usePreselectedDimension, useQualities, type QualityWithDimensions } from '@/hooks';
 import { saveLastDimension } from '@/lib/preferences';
 import { CheckInChoice } from './CheckInChoice';
 import { MomentForm, type MomentDraft } from './MomentForm';
 
 const BLANK = { text: '', momentType: null, resistance: LIMITS.resistance.initial, typedTags: '', keptFromEndo: false };
 
-export function ReflectScreen({ quality }: { quality: QualityWithDimensions }): ReactElement | null {
+export function ReflectScreen(): ReactElement | null {
+  const { all, active } = useQualities();
+  // Another device may switch Quality while the person writes.
+  const [begunIn] = useState(active?.id);
+  const quality = all.find(({ id }) => id === begunIn) ?? active;
+  return quality && <Reflection key={quality.id} quality={quality} />;
+}
+
+function Reflection({ quality }: { quality: QualityWithDimensions }): ReactElement | null {
   const { journal } = useAccount();
   const [id] = useState(() => journal.newRecordId());
   const drafting = useDraft<MomentDraft & Pick<NewMoment, 'checkIn'>>('reflect');

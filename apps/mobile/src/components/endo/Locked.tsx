@@ -12,7 +12,7 @@ interface LockedProps {
 export function Locked({ title, why, missing, total }: LockedProps): ReactElement {
   return (
     <Card variant="large">
-      <EmptyState icon="lock-closed-outline" title={title} message={why}>
+      <EmptyState icon="lock-closed-outline" title={title} message={`${why} Moments kept from Endo do not count.`}>
         <ProgressBar label="Progress" done={total - missing} total={total} />
         <Button label="Write a moment" variant="tinted" onPress={() => router.push('/reflect')} />
       </EmptyState>

@@ -1,5 +1,6 @@
 import { foldText } from '@growth-journal/contract';
 import { checkNewQualityName, loadSampleJournal } from '@growth-journal/journal';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   Field,
   FormProblem,
   ListRow,
+  Notice,
   Screen,
   Text,
   type IconName,
@@ -47,6 +49,13 @@ export function QualityPicker({ first, onPick }: QualityPickerProps): ReactEleme
 
   return (
     <Screen title={first ? 'Welcome' : 'Add a Quality'} top={first}>
+      {first && taken.length > 0 && (
+        <Notice
+          icon="archive-outline"
+          message="Your archived Qualities and their moments are safe."
+          action={{ label: 'Restore one', onPress: () => router.push('/settings') }}
+        />
+      )}
       <Column gap="xs">
         <Text variant="section" headingLevel={2}>
           What would you like to grow?

@@ -1,8 +1,19 @@
 import { LIMITS, type SceneCard } from '@growth-journal/contract';
 import { editCard, type CardWording } from '@growth-journal/journal';
 import type { ReactElement } from 'react';
-import { Button, Choice, DiscardDraft, Field, FormProblem, LoadedScreen, optionOf, Screen } from '@/components/ui';
+import {
+  Button,
+  Choice,
+  DiscardDraft,
+  Field,
+  FormProblem,
+  LoadedScreen,
+  NewerVersion,
+  optionOf,
+  Screen,
+} from '@/components/ui';
 import { useAccount, useDraft, useQualities, useScene, useSubmission } from '@/hooks';
+import { editing, type EditDraft } from '@/lib/editing';
 import { goBack } from '@/lib/navigation';
 import { STEPS } from './steps';
 
@@ -17,11 +28,14 @@ export function EditSceneScreen({ id }: { id: string }): ReactElement {
 function Editor({ card }: { card: SceneCard }): ReactElement | null {
   const { journal } = useAccount();
   const dimensions = useQualities().all.find(({ id }) => id === card.qualityId)?.dimensions ?? [];
-  const drafting = useDraft<CardWording>(`about:${card.id}`);
+  const stored = useDraft<EditDraft<CardWording>>(`about:${card.id}`);
+  const { changes, drafting, overtaken, maySave } = editing<CardWording>(card, stored);
   const { draft, update } = drafting;
-  const { submit, error } = useSubmission(() => editCard(journal, card.id, draft ?? {}).then(goBack));
+  const { submit, error } = useSubmission(
+    async () => (await maySave()) && editCard(journal, card.id, changes).then(goBack),
+  );
   if (!draft) return null;
-  const { title, mentalLoop, newPath, steps, dimensionId } = { ...card, ...draft };
+  const { title, mentalLoop, newPath, steps, dimensionId } = { ...card, ...changes };
 
   const footer = (
     <>
@@ -31,6 +45,7 @@ function Editor({ card }: { card: SceneCard }): ReactElement | null {
   );
   return (
     <Screen title="Edit card" footer={footer} actions={<DiscardDraft drafting={drafting} />}>
+      {overtaken && <NewerVersion wording={[card.title, card.mentalLoop, card.newPath].join('\n')} />}
       <Field label="Title" value={title} onChangeText={(typed) => update({ title: typed })} limit={LIMITS.cardTitle} />
       <Field
         label="Mental Loop"

@@ -11,6 +11,8 @@ export function NextAction({ scene }: { scene: SceneView }): ReactElement {
   const { card } = scene;
   const write = useJournalWrite();
   const [trying, setTrying] = useState(false);
+  // Kept here so that closing the dialog loses nothing, until the card's own plan changes.
+  const [typed, setTyped] = useState<{ plan: string; insteadOf: string } | null>(null);
   if (card.status === 'trying') return <CheckInButtons scene={scene} />;
   if (card.status === 'archived') {
     return (
@@ -31,7 +33,14 @@ export function NextAction({ scene }: { scene: SceneView }): ReactElement {
         tone="neutral"
         onPress={() => write((journal) => archiveCard(journal, card.id), 'Card archived')}
       />
-      {trying && <TryDialog card={card} onClose={() => setTrying(false)} />}
+      {trying && (
+        <TryDialog
+          card={card}
+          plan={typed?.insteadOf === card.newPath ? typed.plan : card.newPath}
+          onChangePlan={(plan) => setTyped({ plan, insteadOf: card.newPath })}
+          onClose={() => setTrying(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -20,6 +20,13 @@ export function SightingStrip({ scene: { sources, better } }: { scene: SceneView
       const share = span > 0 ? Math.min(1, daysBetween(first, day) / span) : 1;
       return <View key={moment.id} style={[styles.dot, style, { left: `${100 * share}%` }]} />;
     };
+  if (sources.length + better.length === 0) {
+    return (
+      <Text variant="small" ink="secondary">
+        Seen in 0 moments: those behind this card have been deleted or rewritten.
+      </Text>
+    );
+  }
   return (
     <Column gap="xs">
       <Row spread wrap>

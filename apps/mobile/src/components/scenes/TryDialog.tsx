@@ -1,14 +1,20 @@
 import { LIMITS, type SceneCard } from '@growth-journal/contract';
 import { tryCard } from '@growth-journal/journal';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Dialog, Field, FormProblem, Notice } from '@/components/ui';
 import { useAccount, useScenes, useSubmission } from '@/hooks';
 import { notifier } from '@/lib/notifier';
 import { showToast } from '@/stores';
 
-export function TryDialog({ card, onClose }: { card: SceneCard; onClose: () => void }): ReactElement {
+interface TryDialogProps {
+  card: SceneCard;
+  plan: string;
+  onChangePlan: (plan: string) => void;
+  onClose: () => void;
+}
+
+export function TryDialog({ card, plan, onChangePlan, onClose }: TryDialogProps): ReactElement {
   const { journal } = useAccount();
-  const [plan, setPlan] = useState(card.newPath);
   const other = useScenes(card.qualityId, 'trying').data?.find((scene) => scene.card.id !== card.id);
   const { submit, error } = useSubmission(async () => {
     await tryCard(journal, card.id, plan);
@@ -23,7 +29,7 @@ export function TryDialog({ card, onClose }: { card: SceneCard; onClose: () => v
       onClose={onClose}
       action={{ label: 'Start trying', onPress: submit }}
     >
-      <Field label="My plan" value={plan} onChangeText={setPlan} lines={4} limit={LIMITS.cardText} />
+      <Field label="My plan" value={plan} onChangeText={onChangePlan} lines={4} limit={LIMITS.cardText} />
       {other && (
         <Notice
           tone="amber"

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isSecondTap } from '@/lib/doubleTap';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -30,7 +31,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.column, UNSCROLLABLE]}>
           <BottomSheet
             accessible={false}

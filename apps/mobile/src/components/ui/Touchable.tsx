@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { isSecondTap } from '@/lib/doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -24,7 +25,7 @@ export function Touchable({ role = 'button', onPress, style, disabled, ...rest }
   return (
     <Pressable
       role={role}
-      onPress={press}
+      onPress={(event) => isSecondTap(event) || press()}
       disabled={disabled}
       style={({ pressed }) => [
         style,

@@ -28,3 +28,4 @@ export * from './Touchable';
 export * from './InlineAction';
 export * from './AskEndo';
 export * from './DiscardDraft';
+export * from './NewerVersion';

@@ -1,0 +1,42 @@
+import type { Drafting } from '@/hooks';
+import { confirm } from '@/stores';
+
+/** A draft of changes to a record, with what each changed field held when the person first touched it. */
+export type EditDraft<Values> = Values & { basedOn: Partial<Values> };
+
+interface Editing<Values> {
+  changes: Partial<Values>;
+  drafting: Drafting<Values>;
+  /** A field in the draft has since been changed elsewhere. */
+  overtaken: boolean;
+  /** Asks first if saving would replace such a change. */
+  maySave: () => Promise<boolean>;
+}
+
+const QUESTION = {
+  title: 'Replace the newer version?',
+  message: 'This was changed after you began your draft. Saving puts your draft in its place.',
+  confirmLabel: 'Replace',
+};
+
+const differ = (one: unknown, other: unknown): boolean => JSON.stringify(one) !== JSON.stringify(other);
+
+/** A draft can wait for weeks while another device edits the same record. */
+export function editing<Values extends object>(saved: Values, drafting: Drafting<EditDraft<Values>>): Editing<Values> {
+  const { basedOn = {}, ...rest }: { basedOn?: Partial<Values> } = drafting.draft ?? {};
+  const changes = rest as Partial<Values>;
+  const fieldsOf = (values: Partial<Values>): (keyof Values)[] => Object.keys(values) as (keyof Values)[];
+  const overtaken = fieldsOf(basedOn).some((field) =>
+    [basedOn as Partial<Values>, changes].every((version) => differ(version[field], saved[field])),
+  );
+  const update = (change: Partial<Values>): void => {
+    const before = Object.fromEntries(fieldsOf(change).map((field) => [field, saved[field]]));
+    drafting.update({ ...change, basedOn: { ...before, ...basedOn } } as Partial<EditDraft<Values>>);
+  };
+  return {
+    changes,
+    drafting: { ...drafting, update },
+    overtaken,
+    maySave: async () => !overtaken || confirm(QUESTION),
+  };
+}
