@@ -3,7 +3,7 @@ import { DISGUISED_SIGN, findDisguisedPhones, findPhones } from './patterns/phon
 import { findSpelledEmails, findSpelledUrls, SPELLED_SIGN } from './patterns/spelled';
 import type { Lexicon } from './lexicon/lexicon';
 import { doubtfulNames, findPeople, type IsKnown } from './people/findPeople';
-import { nameSecrets, secretsInRun } from './people/nameSecrets';
+import { nameSecrets, secretsBesideDigits, secretsInRun } from './people/nameSecrets';
 import { findTypedPlaceholders } from './placeholders';
 import { compileRules, type Rule } from './rules';
 import type { Secret, SecretKind } from './secret';
@@ -66,8 +66,9 @@ export function createDetector(lexicon: Lexicon, wordRules: readonly Rule[]): De
         else if (!named.has(use)) secrets.push({ start: use.start, end: use.end, kind: 'word', key: use.word.key });
       });
       uses.forEach((use) => {
-        if (use.word.language === 'nonLatin' && !named.has(use) && !verdicts.has(use))
-          secrets.push(...secretsInRun(prose, use, kindInRun));
+        if (named.has(use) || verdicts.has(use)) return;
+        if (use.word.hasDigit) secrets.push(...secretsBesideDigits(prose, use, kindInRun));
+        else if (use.word.language === 'nonLatin') secrets.push(...secretsInRun(prose, use, kindInRun));
       });
       return {
         secrets: secrets.concat(nameSecrets(named, isKnown)).sort((a, b) => a.start - b.start),

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { wordsOf } from '../src';
-import { hidden } from './helpers';
+import { exchange, hidden } from './helpers';
 
 describe('people', () => {
   it.each([
@@ -14,6 +14,7 @@ describe('people', () => {
     ['Rang Дмитрий and 美玲', 'Rang [PERSON1] and [PERSON2]'],
     ['ella', '[PERSON1]'],
     ['proud of max for owning up', 'proud of [PERSON1] for owning up'],
+    ["told jan 15 times, in jan's car", "told [PERSON1] 15 times, in [PERSON1]'s car"],
     ['Noodle ate a sock', '[PERSON1] ate a sock'],
     ["thinking about june, she's not eating", "thinking about [PERSON1], she's not eating"],
     ['emailed anna price and de souza', 'emailed [PERSON1] [SURNAME1] and [PERSON2] [SURNAME2]'],
@@ -59,6 +60,7 @@ it.each([
   'Will I ever feel ready? Mark the day.',
   'up at dawn, filled with hope, paid the bill',
   'what my dad will do',
+  'interview on jan 15, or the 3rd of Jan, waiting since jan',
   'my insta is full of self_care',
   'one two three four five, breathe',
   'estoy a punto de rendirme',
@@ -101,4 +103,16 @@ describe('word rules', () => {
     const rules = words.map((word) => ({ word, hide: true }));
     expect(hidden(text, { rules })).toBe("[PERSON1]’s [WORD1] [WORD2] [WORD3] [PERSON2]'s [WORD4] ❤️");
   });
+});
+
+it('finds ruled words and known names that are joined to digits', () => {
+  const rules = [
+    { word: 'IVF', hide: true },
+    { word: 'sertraline', hide: true },
+  ];
+  const talk = exchange({ rules });
+  talk.hide('Told Marcus about it');
+  const { text } = talk.hide('IVF2 today, 50mg sertraline50mg, marcus1on1');
+  expect(text).toBe('[WORD1]2 today, 50mg [WORD2]50mg, [PERSON1]1on1');
+  expect(talk.restore(text)).toBe('IVF2 today, 50mg sertraline50mg, Marcus1on1');
 });

@@ -1,3 +1,4 @@
+import { foldText } from '@growth-journal/contract';
 import { LONGEST_WORD } from '../lexicon/spelling';
 import type { Secret, SecretKind } from '../secret';
 import { wordBefore, type Use } from '../text/sentences';
@@ -25,6 +26,15 @@ export function nameSecrets(named: ReadonlySet<Use>, isKnown: IsKnown): Secret[]
     }
   }
   return secrets;
+}
+
+/** Words joined to digits, as in "sertraline50mg" or "marcus1on1". */
+export function secretsBesideDigits(text: string, run: Use, kindOf: (key: string) => SecretKind | undefined): Secret[] {
+  return [...text.slice(run.start, run.end).matchAll(/\D+/g)].flatMap(({ 0: letters, index }) => {
+    const [start, key] = [run.start + index, foldText(letters)];
+    const kind = kindOf(key);
+    return kind ? { start, end: start + letters.length, kind, key } : [];
+  });
 }
 
 /** Known words inside a run of Chinese, Japanese, Korean or Thai, where no space marks them out. */

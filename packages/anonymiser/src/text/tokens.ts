@@ -10,6 +10,7 @@ import { wordsOf } from './words';
 /** All that one spelling tells, wherever it stands. */
 export interface Word {
   key: string;
+  hasDigit: boolean;
   shape: 'lower' | 'capital' | 'upper' | 'caseless';
   language: 'english' | 'german' | 'foreign' | 'unlisted' | 'nonLatin' | 'any';
   inEnglish: WordClass;
@@ -73,6 +74,7 @@ export function createTokeniser(lexicon: Lexicon): (text: string) => Use[] {
       const inEnglish = leads === 'title' || leads === 'relation' ? 'never' : classInEnglish(lexicon, key);
       word = {
         key,
+        hasDigit: /\d/.test(key),
         shape: shapeOf(spelling),
         language: languageOf(lexicon, key, inEnglish),
         inEnglish,
