@@ -102,10 +102,12 @@ describe('citations and quotes', () => {
     ['You walked (@1), as @1 shows.', 'You walked (2027-01-07), as (2027-01-07) shows.'],
     ['On 6 January you walked [[@1]]. So?', 'So?'],
     ['On Jan 7th, 2019 you walked [[@1]]. So?', 'So?'],
-    ['On 2026-03-14 you shouted. So?', 'So?'],
+    ['On 2026-03-14 you walked [[@1]]. So?', 'So?'],
+    ['You walked [[@1]], and January 15 is near.', 'You walked (2027-01-07), and January 15 is near.'],
     ['On the 7th of January 2027 you walked [[@1]].', 'On the 7th of January 2027 you walked (2027-01-07).'],
     ['Try saying "Let me check." How would that be?', 'Try saying "Let me check." How would that be?'],
-    ['You said "let me check" [[@1]]. So?', 'So?'],
+    ['You walked [[@1]], so try "let me check?" next.', 'You walked (2027-01-07), so try "let me check?" next.'],
+    ['You asked "am I bad?" twice. So?', 'So?'],
     ['You chose "Confidence".', 'You chose "Confidence".'],
     ["In the '90s at your parents' house.", "In the '90s at your parents' house."],
     ['Twice [@0] and [[@0], [@1]].', 'Twice (2027-01-06) and (2027-01-06) (2027-01-07).'],
@@ -115,7 +117,7 @@ describe('citations and quotes', () => {
     stack.clock.now += DAY_MS;
     await stack.write('Walked');
     const answer = { text, suggestedWords: ['let me check'] };
-    expect(plainText(await say('Hi', answer, answer))).toBe(shown);
+    expect(plainText(await say('My interview is on jan 15', answer, answer))).toBe(shown);
   });
 
   test('a quote with no citation gets one', async () => {
@@ -252,6 +254,14 @@ describe('looking back', () => {
     const reply = await say('How is Gustavo?', { search }, { search, text: 'You saw [PERSON1] [[@0]].' });
     expect([plainText(reply), reply.message.citedMomentIds]).toEqual(['You saw Gustavo (2027-01-06).', [id]]);
     expect(stack.gemini.requests).toHaveLength(2);
+  });
+
+  test('the next reply may repeat a quote that the look-back found', async () => {
+    await stack.write('Froze at the lectern');
+    for (let index = 0; index < 30; index++) await stack.write('Ordinary day');
+    const text = 'You "froze at the lectern".';
+    await say('When was I worst?', { search: { terms: ['lectern'] } }, { text });
+    expect(plainText(await say('Say that again', { text }, { text }))).toBe(text);
   });
 });
 

@@ -13,8 +13,13 @@ test('a report keeps only wording that stands in what was sent, in the right hal
   const shift = { from: 'have to', to: 'choose to', note: 'More yours.' };
   stack.gemini.scripts.patterns = () => ({
     answer: {
-      repeated: ['have to', 'rest', 'always', '[PERSON1]'],
-      avoided: ['Work', 'You stopped writing "I hate it"'],
+      repeated: ['Have to', 'have to', 'rest', 'always', '[PERSON1]'],
+      avoided: [
+        { quote: 'to help', note: 'Work' },
+        { quote: 'to help', note: 'You stopped writing "I hate it"' },
+        { quote: 'to help', note: 'You helped 14 times' },
+        { quote: 'my divorce', note: 'Your divorce' },
+      ],
       shifts: [shift, { ...shift, from: 'choose to' }],
     },
   });

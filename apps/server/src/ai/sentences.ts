@@ -1,6 +1,7 @@
 import { replaceQuotations } from '@growth-journal/contract';
 
-const SENTENCE_END = /(?:(?<!\b(?:Dr|Mrs?|Ms|Prof|St))[.!?]+"?(?=\s|\[\[|$)|[。！？]"?|\n)(?:\s*\[\[[^\]]*\]\])*\s*/g;
+const SENTENCE_END =
+  /(?:(?<!\b(?:Dr|Mrs?|Ms|Prof|St))[.!?]+(?:"(?! \p{Ll}))?(?=\s|\[\[|$)|[。！？]"?|\n)(?:\s*\[\[[^\]]*\]\])*\s*/gu;
 
 /** Splits after each sentence and its trailing citations, never inside a quotation. */
 export function sentencesOf(prose: string): string[] {

@@ -11,8 +11,8 @@ import {
   type JournalSearch,
   type RequestOf,
 } from '@growth-journal/contract';
+import { otherDates } from '../dates';
 import { sentencesOf } from '../sentences';
-import { otherDates } from './dates';
 import type { CoachAnswer } from './prompt';
 
 type Request = RequestOf<typeof coachRoute>;
@@ -56,23 +56,22 @@ interface Sentence {
 }
 
 function checkSentences({ text: prose, suggestedWords }: CoachAnswer, request: Request): Sentence[] {
-  const { moments, overview } = request;
+  const { moments, messages } = request;
   const sent = new Set(moments.map(({ alias }) => alias));
   const own = ownWords(request);
-  const anyDay = [...moments.map(({ date }) => date), overview?.today, overview?.journal?.first];
+  // An earlier reply's quotes were checked then, perhaps against moments from a look-back that are not here now.
+  const quotable = [...own, ...suggestedWords, ...messages.flatMap(({ text }) => quotesIn(text))];
   return sentencesOf(withTidyCitations(prose, sent)).map((sentence) => {
     const aliases = citationsIn(sentence);
     const cited = moments.filter(({ alias }) => aliases.includes(alias));
-    const days = (cited.length > 0 ? cited.map(({ date }) => date) : anyDay).flatMap((day) => day ?? []);
-    // Words for the person to try are no claim about them, unless a citation makes them one.
-    const allowed = aliases.length > 0 ? own : [...own, ...suggestedWords];
     const words = withoutCitations(sentence);
-    const claims = [...quotesIn(words), ...otherDates(words, days)];
     return {
       text: replaceCitations(sentence, (alias) => (sent.has(alias) ? citation(alias) : '')),
       faults: [
-        ...claims.filter((claim) => !allowed.some((text) => findQuote(text, claim))),
-        ...(cited.length > 0 ? [] : aliases.map(citation)),
+        ...quotesIn(words).filter((quote) => !quotable.some((text) => findQuote(text, quote))),
+        ...(cited.length > 0
+          ? otherDates(words, [...cited.map(({ date = '' }) => date), ...own])
+          : aliases.map(citation)),
       ],
     };
   });

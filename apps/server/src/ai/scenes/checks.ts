@@ -9,6 +9,7 @@ import {
   type RequestOf,
   type scenesRoute,
 } from '@growth-journal/contract';
+import { inventsFigures } from '../figures';
 import { sentencesOf } from '../sentences';
 import type { AnsweredCard } from './prompt';
 
@@ -31,19 +32,11 @@ function checkEvidence(card: AnsweredCard, texts: ReadonlyMap<string, string>): 
   return { sourceAliases: [...sources].filter(holdsUp), betterAliases: [...better].filter(holdsUp), quotes };
 }
 
-const numbersIn = (text: string): string[] => text.match(/(?<![\p{L}\d])\d+/gu) ?? [];
-
-/** Counts and dates come from the database, so a sentence may hold only numbers that the person wrote. */
-function withoutOtherNumbers(prose: string, written: readonly string[]): string {
-  const known = new Set(written.flatMap(numbersIn));
-  const sound = sentencesOf(prose).filter((sentence) => numbersIn(sentence).every((number) => known.has(number)));
-  return sound.join('');
-}
-
 function checkWording(
   { title, mentalLoop, newPath, steps }: AnsweredCard,
   written: readonly string[],
 ): Omit<FoundCard, keyof Evidence> {
+  const holds = (prose: string): boolean => Boolean(prose) && !inventsFigures(prose, written);
   const plain = steps && {
     cue: unquoted(steps.cue),
     thought: unquoted(steps.thought),
@@ -51,10 +44,10 @@ function checkWording(
     cost: unquoted(steps.cost),
   };
   return {
-    title: shorten(unquoted(title), LIMITS.cardTitle),
-    mentalLoop: unquoted(withoutOtherNumbers(mentalLoop, written)),
+    title: shorten([title, plain?.action ?? ''].map(unquoted).find(holds) ?? '', LIMITS.cardTitle),
+    mentalLoop: unquoted(sentencesOf(mentalLoop).filter(holds).join('')),
     newPath: newPath.trim(),
-    steps: plain && Object.values(plain).every(Boolean) ? plain : null,
+    steps: plain && Object.values(plain).every(holds) ? plain : null,
   };
 }
 
@@ -69,10 +62,7 @@ export function checkCards(answered: readonly AnsweredCard[], request: Request):
   const cards: FoundCard[] = [];
   for (const claim of answered) {
     const evidence = checkEvidence(claim, texts);
-    const written = [
-      ...evidence.sourceAliases.map((alias) => texts.get(alias)!),
-      ...request.dimensions.map(({ name }) => name),
-    ];
+    const written = evidence.sourceAliases.map((alias) => texts.get(alias)!);
     const card = { ...checkWording(claim, written), ...evidence };
     const isTwinOf = (other: Parameters<typeof loopOf>[0]): boolean => isSameLoop(loopOf(card), loopOf(other));
     const known =
