@@ -15,6 +15,8 @@ test('Moments is paged, searched and filtered', async ({ app, open, page }) => {
     await app.tap(new RegExp(`^${name}:`));
     await app.press(app.role('radio', option));
   };
+  await app.role('searchbox').fill('e');
+  await expect(app.role('heading', 'Yesterday')).toBeInViewport();
   await app.role('searchbox').fill('GUSTAVO');
   await expect(app.row('gustavo')).toHaveCount(4);
   await filter('Quality', 'Confidence');
@@ -47,6 +49,8 @@ test('Dimensions are entered by hand when the AI fails or the device is offline'
   for (let count = 1; count <= 8; count++) {
     await app.tap('Add a Dimension');
     await app.field('Name').fill(`Side ${count}`);
+    // Reconnecting must not take the dialog away.
+    await app.setOffline(false);
     await app.answer('Done');
   }
   await expect(app.button('Add a Dimension')).toHaveCount(0);

@@ -7,6 +7,9 @@ export { expect };
 
 export const PERSON = 'Carys Whitlock';
 
+/** For this long after a pull, the app takes its journal as current. */
+export const FRESH_FOR_MS = 5000;
+
 export const SAMPLE = JSON.parse(
   readFileSync(new URL('../../packages/journal/src/sample/confidence.json', import.meta.url), 'utf8'),
 );

@@ -1,4 +1,4 @@
-import { expect, PERSON, SAMPLE, story, test } from './fixtures';
+import { expect, FRESH_FOR_MS, PERSON, SAMPLE, story, test } from './fixtures';
 
 function recordAiRequests(page) {
   const requests = [];
@@ -127,4 +127,33 @@ test('Keep from Endo holds from Quick Capture, from Reflect and afterwards', asy
   await expect(app.text('Repeated words')).toBeVisible();
   expect(requests).toHaveLength(4);
   expect(JSON.stringify(requests)).not.toMatch(/secret/i);
+});
+
+test('what is kept or hidden on one device holds on another that was left open', async ({
+  app,
+  open,
+  gemini,
+  otherDevice,
+}) => {
+  await open(story([{ text: 'Secret one' }, { text: '王小明又迟到了' }, ...Array(5).fill({})]));
+  await app.goTo('Endo');
+  const other = await otherDevice();
+  await other.tapRow('Secret one');
+  await other.press(other.role('checkbox', /^Keep from Endo/));
+  await other.tap('Back');
+  await other.tap('Settings');
+  await other.tap(/^Word rules/);
+  await other.tap('Hide a word');
+  await other.field('Word or name').fill(' 王小明 ');
+  await other.answer('Always hide');
+  await other.tap('Back');
+  await other.tap('Back');
+  await other.sync();
+
+  await app.page.waitForTimeout(FRESH_FOR_MS);
+  await app.say('Anything?');
+  await expect(app.role('article', 'Endo')).toBeVisible();
+  const sent = JSON.stringify(gemini.requests);
+  expect(sent).toContain('[WORD1]又迟到了');
+  expect(sent).not.toMatch(/Secret|王小明/);
 });

@@ -1,4 +1,4 @@
-import { expect, story, test } from './fixtures';
+import { expect, FRESH_FOR_MS, story, test } from './fixtures';
 
 test('drafts come back after closing, Back and a kill', async ({ app, open, page }) => {
   await open(story(0));
@@ -172,11 +172,11 @@ test('a forgotten draft does not silently replace a newer edit from another devi
   };
   await rewrite(app, 'Kept quiet.', 'Back');
   await rewrite(await otherDevice(), 'Kept quiet, and much more', 'Save');
-  await app.sync();
 
-  await app.tapRow('and much more');
+  await app.tapRow('Kept quiet');
+  await app.page.waitForTimeout(FRESH_FOR_MS);
   await app.tap('Edit');
-  await expect(app.text('It now reads: “Kept quiet, and much more”')).toBeVisible();
+  await expect(app.text('Saving replaces “Kept quiet, and much more”')).toBeVisible();
   await app.tap('Save');
   await app.answer('Cancel');
   await app.field('What happened?').fill('Kept quiet, and much more. Both');
@@ -197,6 +197,9 @@ test('Reflect stays in its Quality when another device switches', async ({ app, 
   await other.sync();
   await app.setOffline(false);
   await expect(app.page.getByRole('radio', { name: 'Patience', includeHidden: true })).toBeChecked();
+  await expect(app.text('Dimension of Confidence')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Reflect');
   await app.tap('Save');
   await expect(app.role('heading', 'Moment')).toBeVisible();
   await expect(app.text('Speaking Up')).toBeVisible();

@@ -13,21 +13,30 @@ export interface Endo {
    * The anonymiser knows the people in the moments, and learns those in `otherWriting` first.
    */
   beginExchange(otherWriting?: readonly string[]): Promise<Exchange>;
+  /** For text that is only shown, so it waits for no connection. */
+  beginPreview(): Promise<Exchange>;
 }
 
+/** `freshen` takes in what the person has kept, deleted or hidden on other devices. */
 export function createEndo(
   journal: Journal,
   { ask }: Pick<Remote, 'ask'>,
   profile: Pick<User, 'displayName' | 'email'>,
+  freshen?: () => Promise<void>,
 ): Endo {
   const currentAnonymiser = keepAnonymiser(journal, profile);
+  async function begin(otherWriting: readonly string[] = []): Promise<Exchange> {
+    const anonymiser = await currentAnonymiser();
+    for (const text of otherWriting) anonymiser.learn(text);
+    return anonymiser.begin(() => journal.device.newId());
+  }
   return {
     journal,
     ask,
-    async beginExchange(otherWriting = []) {
-      const anonymiser = await currentAnonymiser();
-      for (const text of otherWriting) anonymiser.learn(text);
-      return anonymiser.begin(() => journal.device.newId());
+    async beginExchange(otherWriting) {
+      await freshen?.();
+      return begin(otherWriting);
     },
+    beginPreview: begin,
   };
 }

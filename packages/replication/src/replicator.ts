@@ -14,6 +14,8 @@ export interface SyncStatus {
 export interface Replicator {
   /** Resolves when a sync that began after this call has ended. Never rejects: the outcome is in `status`. */
   sync(): Promise<void>;
+  /** Takes in other devices' changes, unless that was just done. It pushes nothing, and never rejects. */
+  freshen(): Promise<void>;
   /** The same object until something changes. */
   status(): SyncStatus;
   subscribe(listener: () => void): () => void;
@@ -22,6 +24,8 @@ export interface Replicator {
 }
 
 const SYNC_AFTER_CHANGE_MS = 5000;
+/** Other devices take as long to push, so pulling more often would gain little. */
+const FRESH_FOR_MS = SYNC_AFTER_CHANGE_MS;
 
 /** A restore and then a repair each leave more to push. Whatever is left after that waits for the next sync. */
 const MOST_ROUNDS = 3;
@@ -33,6 +37,7 @@ export function createReplicator({ journal, remote }: Pick<Link, 'journal' | 're
   let status: SyncStatus = { running: false, progress: null, error: null };
   let latest = Promise.resolve();
   let waiting = false;
+  let pulledAt = -Infinity;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function update(change: Partial<SyncStatus>): void {
@@ -49,6 +54,7 @@ export function createReplicator({ journal, remote }: Pick<Link, 'journal' | 're
     waiting = false;
     if (signal.aborted) return;
     cancelTimer();
+    pulledAt = journal.device.now();
     update({ running: true, error: null });
     const error = await syncOnce({ journal, remote, signal, report: (progress) => update({ progress }) }).then(
       () => null,
@@ -63,6 +69,13 @@ export function createReplicator({ journal, remote }: Pick<Link, 'journal' | 're
     return latest;
   }
 
+  async function pullIfStale(): Promise<void> {
+    if (signal.aborted || Math.abs(journal.device.now() - pulledAt) < FRESH_FOR_MS) return;
+    pulledAt = journal.device.now();
+    // The next sync meets the same failure, and shows it.
+    await takeChanges({ journal, remote, signal, report: () => undefined }).catch(() => undefined);
+  }
+
   // Later changes do not restart the timer, so a steady stream of them cannot put the sync off.
   const unsubscribe = journal.subscribe(({ origin }) => {
     if (origin !== 'server') timer ??= setTimeout(sync, SYNC_AFTER_CHANGE_MS);
@@ -70,6 +83,7 @@ export function createReplicator({ journal, remote }: Pick<Link, 'journal' | 're
 
   return {
     sync,
+    freshen: () => (latest = latest.then(pullIfStale)),
     status: () => status,
     subscribe(listener) {
       listeners.add(listener);
@@ -93,11 +107,15 @@ async function syncOnce(link: Link): Promise<void> {
   }
 }
 
+async function takeChanges(link: Link): Promise<void> {
+  await pullAll(link);
+  await repairLinks(link.journal);
+}
+
 async function exchangeChanges(link: Link): Promise<void> {
   for (let round = 0; round < MOST_ROUNDS; round += 1) {
     await pushAll(link);
-    await pullAll(link);
-    await repairLinks(link.journal);
+    await takeChanges(link);
     const { count, rejected } = await outbox(link.journal);
     if (count === rejected) return;
   }

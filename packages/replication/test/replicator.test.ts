@@ -37,6 +37,18 @@ describe('the replicator', () => {
     expect(await syncSummary(a.journal)).toEqual({ unsynced: 0, rejected: [], lastSyncedAt: instantAt(server.time) });
   });
 
+  test('freshening pulls at most once in five seconds, and pushes nothing', async () => {
+    const { a, b, moment } = await twoPhones(server);
+    await rewrite(b, moment, 'From B');
+    await b.sync();
+    await a.capture('From A', moment.dimensionId);
+    const requests = watchRequests(a);
+    server.time += 5000;
+    await Promise.all([a.replicator.freshen(), a.replicator.freshen()]);
+    expect(await a.texts()).toEqual(['From A', 'From B']);
+    expect(requests).toMatchObject([{ url: expect.stringContaining('/sync/pull') }]);
+  });
+
   test('long entries go in requests of under a megabyte', async () => {
     const { a, b, moment } = await twoPhones(server);
     await a.captureMany(150, moment.dimensionId, '🌱'.repeat(4000));

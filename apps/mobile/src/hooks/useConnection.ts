@@ -2,7 +2,7 @@ import type { ServerInfo } from '@growth-journal/contract';
 import { syncSummary } from '@growth-journal/journal';
 import type { SyncStatus } from '@growth-journal/replication';
 import { onlineManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { serverInfoQuery, SYNC_SUMMARY } from '@/lib/account';
 import { useSession } from '@/stores';
 import { useAccount } from './useAccount';
@@ -13,6 +13,12 @@ export function useOnline(): boolean {
 
 export function useServerInfo(): UseQueryResult<ServerInfo> {
   return useQuery(serverInfoQuery(useSession(({ remote }) => remote!)));
+}
+
+/** For a form that edits a record, which another device may have changed while this one lay open. */
+export function useFreshJournal(): void {
+  const { replicator } = useAccount();
+  useEffect(() => void replicator.freshen(), [replicator]);
 }
 
 export function useSyncStatus(): SyncStatus {

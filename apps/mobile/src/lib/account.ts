@@ -24,8 +24,8 @@ export function serverInfoQuery(remote: Remote): ReturnType<typeof queryOptions<
 
 export async function openAccount(user: User, remote: Remote): Promise<Account> {
   const journal = await openJournal(user.id);
-  const endo = createEndo(journal, remote, user);
   const replicator = createReplicator({ journal, remote });
+  const endo = createEndo(journal, remote, user, replicator.freshen);
   const analysis = new AnalysisQueue(endo);
   let open = true;
 

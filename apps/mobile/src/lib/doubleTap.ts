@@ -2,12 +2,14 @@ import type { GestureResponderEvent } from 'react-native';
 
 const DOUBLE_TAP = { ms: 300, points: 24 };
 
-let last = { timestamp: -Infinity, pageX: 0, pageY: 0 };
+let first: GestureResponderEvent['nativeEvent'] | null = null;
 
 /** The second tap of two lands on whatever the first has put under the finger, which nobody meant to press. */
-export function isSecondTap({ nativeEvent: { timestamp, pageX, pageY } }: GestureResponderEvent): boolean {
-  const before = last;
-  last = { timestamp, pageX, pageY };
-  const distance = Math.hypot(pageX - before.pageX, pageY - before.pageY);
-  return timestamp - before.timestamp < DOUBLE_TAP.ms && distance < DOUBLE_TAP.points;
+export function isSecondTap({ nativeEvent: tap }: GestureResponderEvent): boolean {
+  const second =
+    first !== null &&
+    tap.timestamp - first.timestamp < DOUBLE_TAP.ms &&
+    Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < DOUBLE_TAP.points;
+  first = second ? null : tap;
+  return second;
 }

@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-/** A browser counts quick clicks in one place itself. */
+/** A browser counts quick clicks in one place itself. A key press arrives as a bare event, with no `nativeEvent`. */
 export function isSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
-  return (nativeEvent as unknown as UIEvent).detail > 1;
+  return nativeEvent instanceof MouseEvent && nativeEvent.detail === 2;
 }

@@ -7,8 +7,8 @@ export type EditDraft<Values> = Values & { basedOn: Partial<Values> };
 interface Editing<Values> {
   changes: Partial<Values>;
   drafting: Drafting<Values>;
-  /** A field in the draft has since been changed elsewhere. */
-  overtaken: boolean;
+  /** The fields in the draft that have since been changed elsewhere. */
+  overtaken: (keyof Values)[];
   /** Asks first if saving would replace such a change. */
   maySave: () => Promise<boolean>;
 }
@@ -26,7 +26,7 @@ export function editing<Values extends object>(saved: Values, drafting: Drafting
   const { basedOn = {}, ...rest }: { basedOn?: Partial<Values> } = drafting.draft ?? {};
   const changes = rest as Partial<Values>;
   const fieldsOf = (values: Partial<Values>): (keyof Values)[] => Object.keys(values) as (keyof Values)[];
-  const overtaken = fieldsOf(basedOn).some((field) =>
+  const overtaken = fieldsOf(basedOn).filter((field) =>
     [basedOn as Partial<Values>, changes].every((version) => differ(version[field], saved[field])),
   );
   const update = (change: Partial<Values>): void => {
@@ -37,6 +37,6 @@ export function editing<Values extends object>(saved: Values, drafting: Drafting
     changes,
     drafting: { ...drafting, update },
     overtaken,
-    maySave: async () => !overtaken || confirm(QUESTION),
+    maySave: async () => overtaken.length === 0 || confirm(QUESTION),
   };
 }

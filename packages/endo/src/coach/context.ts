@@ -70,7 +70,8 @@ export async function prepareCoach(
 ): Promise<CoachContext> {
   const { journal } = endo;
   const { qualityId } = message;
-  const [history, exchange] = await Promise.all([historyOf(journal, message), endo.beginExchange([message.text])]);
+  const exchange = await endo.beginExchange([message.text]);
+  const history = await historyOf(journal, message);
   // First, so that the people whom the conversation names are known when the moments are hidden.
   const messages = history.map(({ role, text }) => ({
     role,

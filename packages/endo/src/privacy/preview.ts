@@ -26,7 +26,7 @@ function visiblePieces(text: string): PreviewPiece[] {
 
 /** "What Endo sees" of a moment's text, and then of each of its tags. */
 export async function previewOutgoing(endo: Endo, moment: Moment): Promise<PreviewPiece[][]> {
-  const exchange = await endo.beginExchange();
+  const exchange = await endo.beginPreview();
   return [moment.text, ...allTags(moment)].map((text, index) => {
     const hiding = index === 0 ? exchange.hide(text) : exchange.hideWarily(text);
     const pieces: PreviewPiece[] = [];

@@ -89,7 +89,7 @@ export class Simulation {
       phone.network = network;
     }
     this.syncing.add(phone);
-    await phone.replicator.sync();
+    await (this.random() < 0.2 ? phone.replicator.freshen() : phone.replicator.sync());
     this.syncing.delete(phone);
   }
 

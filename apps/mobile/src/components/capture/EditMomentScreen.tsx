@@ -3,12 +3,22 @@ import { carryIntoReflect, editMoment } from '@growth-journal/journal';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, LoadedScreen, NewerVersion, Screen } from '@/components/ui';
-import { useAccount, useDraft, useJournalWrite, useMoment, useQualityOf, type Drafting } from '@/hooks';
+import {
+  useAccount,
+  useDraft,
+  useFreshJournal,
+  useJournalWrite,
+  useMoment,
+  useQualityOf,
+  type Drafting,
+} from '@/hooks';
 import { editing, type EditDraft } from '@/lib/editing';
 import { goBack } from '@/lib/navigation';
+import { labelOf } from '@/lib/wording';
 import { MomentForm, type MomentDraft } from './MomentForm';
 
 export function EditMomentScreen({ id }: { id: string }): ReactElement {
+  useFreshJournal();
   const write = useJournalWrite();
   const query = useMoment(id);
   const drafting = useDraft<EditDraft<MomentDraft>>(`about:${id}`);
@@ -43,14 +53,21 @@ export function EditMomentScreen({ id }: { id: string }): ReactElement {
 function Editor({ moment, stored }: { moment: Moment; stored: Drafting<EditDraft<MomentDraft>> }): ReactElement {
   const { id, text, dimensionId, momentType, resistance, keptFromEndo, tags } = moment;
   const { journal } = useAccount();
-  const { quality } = useQualityOf(dimensionId);
+  const { quality, dimension } = useQualityOf(dimensionId);
   const saved = { text, dimensionId, momentType, resistance, keptFromEndo, typedTags: tags.join(', ') };
   const { changes, drafting, overtaken, maySave } = editing(saved, stored);
+  const inWords = {
+    ...saved,
+    dimensionId: dimension?.name,
+    momentType: momentType && labelOf(momentType),
+    resistance: resistance && `Resistance ${resistance}`,
+    keptFromEndo: keptFromEndo ? 'Kept from Endo' : 'Open to Endo',
+  };
   return (
     <MomentForm
       title="Edit moment"
-      notice={overtaken && <NewerVersion wording={text} />}
-      dimensions={quality?.dimensions ?? []}
+      notice={<NewerVersion values={overtaken.map((field) => inWords[field])} />}
+      quality={quality}
       values={{ ...saved, ...changes }}
       drafting={drafting}
       onSave={async (fields) => {

@@ -1,9 +1,9 @@
-import { LIMITS, momentTypeSchema, type Dimension } from '@growth-journal/contract';
+import { LIMITS, momentTypeSchema } from '@growth-journal/contract';
 import type { MomentFields } from '@growth-journal/journal';
 import type { ReactElement, ReactNode } from 'react';
 import { KeepFromEndo } from '@/components/privacy';
 import { Button, Choice, DiscardDraft, Field, FormProblem, optionOf, optionsOfWords, Screen } from '@/components/ui';
-import { useSubmission, type Drafting } from '@/hooks';
+import { useSubmission, type Drafting, type QualityWithDimensions } from '@/hooks';
 import { problemWith } from '@/lib/wording';
 import { ResistanceSlider } from './ResistanceSlider';
 
@@ -13,7 +13,7 @@ export type MomentDraft = Required<Omit<MomentFields, 'tags'>> & { typedTags: st
 interface MomentFormProps {
   title: string;
   notice?: ReactNode;
-  dimensions: Dimension[];
+  quality: QualityWithDimensions | undefined;
   values: MomentDraft;
   drafting: Drafting<MomentDraft>;
   onSave: (fields: MomentFields) => Promise<void>;
@@ -26,7 +26,7 @@ const TAG_SEPARATOR = /[,;，、\n]|\s(?=#)/;
 export function MomentForm({
   title,
   notice,
-  dimensions,
+  quality,
   values,
   drafting,
   onSave,
@@ -43,7 +43,7 @@ export function MomentForm({
 
   const footer = (
     <>
-      <FormProblem error={error} besides={['text', 'tags']} />
+      <FormProblem error={error} besides={['text']} />
       <Button label="Save" busy={isPending} onPress={submit} />
     </>
   );
@@ -67,8 +67,8 @@ export function MomentForm({
         onClear={() => change({ momentType: null })}
       />
       <Choice
-        label="Dimension"
-        options={dimensions.map(optionOf)}
+        label={quality ? `Dimension of ${quality.name}` : 'Dimension'}
+        options={quality?.dimensions.map(optionOf) ?? []}
         value={values.dimensionId}
         onChange={(dimensionId) => change({ dimensionId })}
       />
@@ -89,7 +89,6 @@ export function MomentForm({
         value={typedTags}
         onChangeText={(typed) => change({ typedTags: typed })}
         autoCapitalize="none"
-        problem={problemWith('tags', error)}
       />
       {children}
       <KeepFromEndo checked={values.keptFromEndo} onChange={(keptFromEndo) => change({ keptFromEndo })} />

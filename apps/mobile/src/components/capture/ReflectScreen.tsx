@@ -2,25 +2,43 @@ import { LIMITS } from '@growth-journal/contract';
 import { addMoment, type NewMoment } from '@growth-journal/journal';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useAccount, useDraft, usePreselectedDimension, useQualities, type QualityWithDimensions } from '@/hooks';
+import {
+  useAccount,
+  useDraft,
+  usePreselectedDimension,
+  useQualities,
+  useQualityOf,
+  type Drafting,
+  type QualityWithDimensions,
+} from '@/hooks';
 import { saveLastDimension } from '@/lib/preferences';
 import { CheckInChoice } from './CheckInChoice';
 import { MomentForm, type MomentDraft } from './MomentForm';
 
 const BLANK = { text: '', momentType: null, resistance: LIMITS.resistance.initial, typedTags: '', keptFromEndo: false };
 
+type ReflectDraft = MomentDraft & Pick<NewMoment, 'checkIn'>;
+
+/** Writing stays in the Quality where it began, even if this device or another has switched since. */
 export function ReflectScreen(): ReactElement | null {
   const { all, active } = useQualities();
-  // Another device may switch Quality while the person writes.
-  const [begunIn] = useState(active?.id);
-  const quality = all.find(({ id }) => id === begunIn) ?? active;
-  return quality && <Reflection key={quality.id} quality={quality} />;
+  const [openedIn] = useState(active?.id);
+  const drafting = useDraft<ReflectDraft>('reflect');
+  const { text, dimensionId = '' } = drafting.draft ?? {};
+  const drafted = useQualityOf(text ? dimensionId : '').quality;
+  const quality = drafted ?? all.find(({ id }) => id === openedIn) ?? active;
+  return quality && <Reflection quality={quality} drafting={drafting} />;
 }
 
-function Reflection({ quality }: { quality: QualityWithDimensions }): ReactElement | null {
+function Reflection({
+  quality,
+  drafting,
+}: {
+  quality: QualityWithDimensions;
+  drafting: Drafting<ReflectDraft>;
+}): ReactElement | null {
   const { journal } = useAccount();
   const [id] = useState(() => journal.newRecordId());
-  const drafting = useDraft<MomentDraft & Pick<NewMoment, 'checkIn'>>('reflect');
   const { draft, update } = drafting;
   const dimensionId = usePreselectedDimension(quality, draft?.dimensionId);
   if (!draft) return null;
@@ -28,9 +46,9 @@ function Reflection({ quality }: { quality: QualityWithDimensions }): ReactEleme
   return (
     <MomentForm
       title="Reflect"
-      dimensions={quality.dimensions}
+      quality={quality}
       values={{ ...BLANK, ...draft, dimensionId }}
-      drafting={drafting}
+      drafting={{ ...drafting, update: (change) => update({ dimensionId, ...change }) }}
       onSave={async (fields) => {
         await addMoment(journal, { ...fields, id, kind: 'reflect', checkIn: draft.checkIn });
         void saveLastDimension(quality.id, dimensionId);

@@ -35,7 +35,12 @@ export function WeeklyChart({ title, points, ticks, tone }: WeeklyChartProps): R
     (_, index) => x(index),
     ({ value }) => y(value!),
   ).defined(({ value }) => value !== null)(points);
-  const dots = points.flatMap(({ value }, index) => (value === null ? [] : `M${x(index)} ${y(value)}h0.01`));
+  const crowded = points.length > MOST_DOTS;
+  const joinsALine = (index: number): boolean =>
+    [index - 1, index + 1].some((at) => typeof points[at]?.value === 'number');
+  const dots = points.flatMap(({ value }, index) =>
+    value === null || (crowded && joinsALine(index)) ? [] : `M${x(index)} ${y(value)}h0.01`,
+  );
   const values = points.flatMap(({ value }) => (value === null ? [] : Math.round(value * 10) / 10));
   const summary = values.length > 0 ? `from ${values[0]} to ${values.at(-1)}` : 'nothing recorded';
   const label = { fontSize: 11, fill: colors.secondaryText, fontFamily: FONT };
@@ -68,7 +73,7 @@ export function WeeklyChart({ title, points, ticks, tone }: WeeklyChartProps): R
             </SvgText>
           ))}
           {path && <Path {...stroke} d={path} strokeWidth={2} />}
-          {dots.length > 0 && points.length <= MOST_DOTS && <Path {...stroke} d={dots.join('')} strokeWidth={7} />}
+          {dots.length > 0 && <Path {...stroke} d={dots.join('')} strokeWidth={crowded ? 5 : 7} />}
         </Svg>
       </View>
       {values.length === 0 && (

@@ -1,6 +1,7 @@
+import type { Moment } from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
-import type { MomentFilter } from '@growth-journal/journal';
-import type { ReactElement } from 'react';
+import type { MomentFilter, Stored } from '@growth-journal/journal';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Column, Loaded, pageStyles, Text } from '@/components/ui';
 import { useMomentPages, useToday } from '@/hooks';
@@ -18,8 +19,12 @@ export function MomentList({ filter, header, empty }: MomentListProps): ReactEle
   const today = useToday();
   const pages = useMomentPages(filter);
   const moments = pages.data ?? [];
+  const list = useRef<FlatList<Stored<Moment>>>(null);
+  const asked = JSON.stringify(filter);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
   return (
     <FlatList
+      ref={list}
       data={moments}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => {

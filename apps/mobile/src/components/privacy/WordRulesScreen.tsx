@@ -1,10 +1,12 @@
 import { listWordRules, setWordRule } from '@growth-journal/journal';
-import type { ReactElement } from 'react';
-import { Badge, Card, EmptyState, IconButton, Loaded, Row, Screen, Text } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { Badge, Button, Card, EmptyState, IconButton, Loaded, Row, Screen, Text } from '@/components/ui';
 import { useJournalQuery, useJournalWrite } from '@/hooks';
+import { HideWordDialog } from './HideWordDialog';
 
 export function WordRulesScreen(): ReactElement {
   const write = useJournalWrite();
+  const [adding, setAdding] = useState(false);
   return (
     <Screen title="Word rules">
       <Loaded query={useJournalQuery(['wordRules'], ['wordRule'], listWordRules)}>
@@ -13,7 +15,7 @@ export function WordRulesScreen(): ReactElement {
             <EmptyState
               icon="eye-off-outline"
               title="No word rules yet"
-              message="Names and contact details are hidden for you. To hide another word, open a moment, then What Endo sees, and tap it."
+              message="Names and contact details are hidden for you. To hide another word, add it here, or tap it in a moment's What Endo sees."
             />
           ) : (
             <Card>
@@ -32,6 +34,8 @@ export function WordRulesScreen(): ReactElement {
           )
         }
       </Loaded>
+      <Button label="Hide a word" icon="add" variant="tinted" onPress={() => setAdding(true)} />
+      {adding && <HideWordDialog onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

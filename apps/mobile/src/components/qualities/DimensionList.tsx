@@ -10,12 +10,14 @@ interface DimensionListProps<Item extends DimensionDraft> {
   /** `original` is null for a new one. A rejection shows in the dialog. */
   onSave: (draft: DimensionDraft, original: Item | null) => Promise<void>;
   onDelete: (dimension: Item) => void;
+  onBeginAdding?: () => void;
 }
 
 export function DimensionList<Item extends DimensionDraft>({
   dimensions,
   onSave,
   onDelete,
+  onBeginAdding,
 }: DimensionListProps<Item>): ReactElement {
   const [editing, setEditing] = useState<{ original: Item | null } | null>(null);
   return (
@@ -45,7 +47,15 @@ export function DimensionList<Item extends DimensionDraft>({
         </Card>
       ))}
       {dimensions.length < LIMITS.dimensionsPerQuality ? (
-        <Button label="Add a Dimension" icon="add" variant="tinted" onPress={() => setEditing({ original: null })} />
+        <Button
+          label="Add a Dimension"
+          icon="add"
+          variant="tinted"
+          onPress={() => {
+            onBeginAdding?.();
+            setEditing({ original: null });
+          }}
+        />
       ) : (
         <Text variant="small" ink="secondary" centred>
           A Quality has at most {LIMITS.dimensionsPerQuality} Dimensions.

@@ -95,6 +95,8 @@ export function ReviewDimensions({ quality, first, onBack }: ReviewDimensionsPro
                 original ? dimensions.map((own) => (own === original ? checked : own)) : [...dimensions, checked],
               );
             }}
+            // From here the list is the person's, so a reconnection must not swap it for a proposal.
+            onBeginAdding={() => setEdited(dimensions)}
             onDelete={(gone) => setEdited(dimensions.filter((dimension) => dimension !== gone))}
           />
         </>

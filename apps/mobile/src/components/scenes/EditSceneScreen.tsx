@@ -12,7 +12,7 @@ import {
   optionOf,
   Screen,
 } from '@/components/ui';
-import { useAccount, useDraft, useQualities, useScene, useSubmission } from '@/hooks';
+import { useAccount, useDraft, useFreshJournal, useQualities, useScene, useSubmission } from '@/hooks';
 import { editing, type EditDraft } from '@/lib/editing';
 import { goBack } from '@/lib/navigation';
 import { STEPS } from './steps';
@@ -26,6 +26,7 @@ export function EditSceneScreen({ id }: { id: string }): ReactElement {
 }
 
 function Editor({ card }: { card: SceneCard }): ReactElement | null {
+  useFreshJournal();
   const { journal } = useAccount();
   const dimensions = useQualities().all.find(({ id }) => id === card.qualityId)?.dimensions ?? [];
   const stored = useDraft<EditDraft<CardWording>>(`about:${card.id}`);
@@ -36,6 +37,11 @@ function Editor({ card }: { card: SceneCard }): ReactElement | null {
   );
   if (!draft) return null;
   const { title, mentalLoop, newPath, steps, dimensionId } = { ...card, ...changes };
+  const inWords = {
+    ...card,
+    steps: Object.values(card.steps ?? {}).join('; '),
+    dimensionId: dimensions.find(({ id }) => id === card.dimensionId)?.name,
+  };
 
   const footer = (
     <>
@@ -45,7 +51,7 @@ function Editor({ card }: { card: SceneCard }): ReactElement | null {
   );
   return (
     <Screen title="Edit card" footer={footer} actions={<DiscardDraft drafting={drafting} />}>
-      {overtaken && <NewerVersion wording={[card.title, card.mentalLoop, card.newPath].join('\n')} />}
+      <NewerVersion values={overtaken.map((field) => inWords[field])} />
       <Field label="Title" value={title} onChangeText={(typed) => update({ title: typed })} limit={LIMITS.cardTitle} />
       <Field
         label="Mental Loop"
