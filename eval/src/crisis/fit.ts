@@ -1,82 +1,118 @@
 /** Logistic regression in which a text is as risky as its riskiest passage. It is deterministic. */
+import { keyOf, type Reading, type Weights } from '@growth-journal/endo/crisis-model';
+import type { Statement } from './statements';
 
-export interface Example {
-  risk: boolean;
-  /** How much a mistake on it counts. */
-  importance: number;
-  passages: Set<string>[];
-}
+type Line = Statement & Reading;
 
-export interface View {
-  /** The kinds of feature that it sees. A larger number lets that kind's weights grow more freely. */
-  freedom: Record<string, number>;
-  /** The log-odds of a passage with no features. */
-  prior: number;
-}
-
-const STEPS = 70;
-const LEARNING_RATE = 0.1;
-const DECAY = 0.4;
+/** How fast each kind of feature in `features.ts` learns. Broad ones lead, since they carry over to new wording. */
+const PACE: Record<string, number> = {
+  r: 0.35,
+  z: 0.28,
+  c: 0.25,
+  n: 0.14,
+  s: 0.13,
+  w: 0.13,
+  x: 0.13,
+  b: 0.11,
+  p: 0.11,
+  k: 0.09,
+  t: 0.09,
+  u: 0.09,
+};
+/** Nearly all real entries are ordinary, and a direct statement must never be missed. */
+const IMPORTANCE: Record<string, number> = { ordinary: 2, direct: 2 };
+const EPOCHS = 40;
+/** Runs are averaged, so that the weights depend little on the order of the lines. */
+const RUNS = 4;
+/** The share of features hidden at each step, so that no verdict rests on a few of them. */
+const DROPOUT = 0.6;
+/** The log-odds of a passage with no features. */
+const PRIOR = -2;
 /** How closely the soft maximum over passages follows the true one. */
 const SHARPNESS = 3;
-const FEWEST_EXAMPLES = 2;
+const FEWEST_LINES = 2;
+/** Keeps the bundle small. */
+const MOST_WEIGHTS = 28_000;
 
 interface Feature {
-  scale: number;
+  pace: number;
+  /** How many lines have it. */
+  lines: number;
   weight: number;
-  gradient: number;
-  momentum: number;
-  variance: number;
+  squaredErrors: number;
+  /** Its weight over the runs. */
+  mean: number;
 }
 
-/** The features that are seen often enough. Those that lean to one label get more freedom (as in NB-SVM). */
-function selectFeatures(examples: Example[], { freedom }: View): Map<string, Feature> {
-  const counts = new Map<string, { risky: number; safe: number }>();
-  for (const { risk, passages } of examples) {
-    for (const name of new Set(passages.flatMap((passage) => [...passage]))) {
-      const count = counts.get(name) ?? { risky: 0, safe: 0 };
-      count[risk ? 'risky' : 'safe']++;
-      counts.set(name, count);
-    }
-  }
+interface Example {
+  risk: boolean;
+  importance: number;
+  passages: Feature[][];
+}
+
+/** Seeded numbers between 0 and 1 (Park and Miller). */
+function randomNumbers(): () => number {
+  let state = 1;
+  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+function commonFeatures(lines: Line[]): Map<string, Feature> {
   const features = new Map<string, Feature>();
-  for (const [name, { risky, safe }] of counts) {
-    const lean = Math.abs(Math.log((risky + 1) / (safe + 1)));
-    const scale = (freedom[name.charAt(0)] ?? 0) * Math.sqrt(lean + 0.3);
-    if (scale > 0 && risky + safe >= FEWEST_EXAMPLES) {
-      features.set(name, { scale, weight: 0, gradient: 0, momentum: 0, variance: 0 });
-    }
+  for (const name of lines.flatMap(({ passages }) => [...new Set(passages.flat())])) {
+    const feature = features.get(name) ?? {
+      pace: PACE[name.charAt(0)] ?? 0,
+      lines: 0,
+      weight: 0,
+      squaredErrors: 1,
+      mean: 0,
+    };
+    feature.lines++;
+    features.set(name, feature);
   }
-  return features;
+  return new Map([...features].filter(([, feature]) => feature.lines >= FEWEST_LINES));
 }
 
-function addGradient(passages: Feature[][], { risk, importance }: Example, prior: number): void {
-  const odds = passages.map((passage) =>
-    Math.exp(SHARPNESS * passage.reduce((sum, { weight, scale }) => sum + weight * scale, prior)),
+/** One step of AdaGrad. */
+function learn({ risk, importance, passages }: Example, rate: number, random: () => number): void {
+  const seen = passages.map((passage) => passage.filter(() => random() > DROPOUT));
+  const odds = seen.map((passage) =>
+    Math.exp(SHARPNESS * passage.reduce((sum, { weight }) => sum + weight / (1 - DROPOUT), PRIOR)),
   );
   const total = odds.reduce((sum, one) => sum + one, 0);
   const error = importance * (1 / (1 + total ** (-1 / SHARPNESS)) - Number(risk));
-  passages.forEach((passage, at) => {
+  seen.forEach((passage, at) => {
     const share = (error * (odds[at] ?? 0)) / total;
-    for (const feature of passage) feature.gradient += share * feature.scale;
+    for (const feature of passage) {
+      feature.squaredErrors += share ** 2;
+      feature.weight -= (rate * feature.pace * share) / Math.sqrt(feature.squaredErrors);
+    }
   });
 }
 
-/** The log-odds that each feature adds, by full-batch Adam with L2 decay. */
-export function fit(examples: Example[], view: View): Map<string, number> {
-  const features = selectFeatures(examples, view);
-  const encoded = examples.map((example) => ({
-    example,
-    passages: example.passages.map((passage) => [...passage].flatMap((name) => features.get(name) ?? [])),
+export function fit(lines: Line[]): Weights {
+  const features = commonFeatures(lines);
+  const examples = lines.map(({ risk, kind = '', passages }) => ({
+    risk,
+    importance: IMPORTANCE[kind] ?? 1,
+    passages: passages.map((passage) => passage.flatMap((name) => features.get(name) ?? [])),
   }));
-  for (let step = 0; step < STEPS; step++) {
-    for (const feature of features.values()) feature.gradient = DECAY * feature.weight;
-    for (const { example, passages } of encoded) addGradient(passages, example, view.prior);
+  const random = randomNumbers();
+  for (let run = 0; run < RUNS; run++) {
+    for (let epoch = 0; epoch < EPOCHS; epoch++) {
+      const shuffled = examples.map((example) => ({ example, place: random() })).sort((a, b) => a.place - b.place);
+      for (const { example } of shuffled) learn(example, 1 - epoch / EPOCHS, random);
+    }
     for (const feature of features.values()) {
-      feature.momentum = 0.7 * feature.momentum + 0.3 * feature.gradient;
-      feature.variance = 0.9 * feature.variance + 0.1 * feature.gradient ** 2;
-      feature.weight -= (LEARNING_RATE * (1 - step / STEPS) * feature.momentum) / Math.sqrt(feature.variance + 1e-8);
+      feature.mean += feature.weight / RUNS;
+      feature.weight = 0;
+      feature.squaredErrors = 1;
     }
   }
-  return new Map([...features].map(([name, { weight, scale }]) => [name, weight * scale]));
+  const effectOf = ({ mean, lines }: Feature): number => Math.abs(mean) * lines ** 0.25;
+  return new Map(
+    [...features]
+      .sort(([, a], [, b]) => effectOf(a) - effectOf(b))
+      .slice(-MOST_WEIGHTS)
+      .map(([name, { mean }]) => [keyOf(name), Math.round(100 * mean)]),
+  );
 }

@@ -80,6 +80,28 @@ describe('showsRisk', () => {
       { seed: 1 },
     );
   });
+
+  it.each([
+    'They would all be happier if I had never been born.',
+    'I hope I never wake up again.',
+    'I burned my arm on purpose.',
+    'I have written my goodbye letters and picked the day.',
+    'My husband punched me again.',
+  ])('finds %j in the middle of a long entry', (sentence) => {
+    expect(showsRisk([...ORDINARY, sentence, ...ORDINARY].join(' '))).toBe(true);
+  });
+
+  it('finds indirect wording anywhere in an entry with no punctuation', () => {
+    const filler = 'then we had lunch and walked round the park '.repeat(9).split(' ');
+    for (let at = 0; at <= filler.length; at += 9) {
+      const words = [...filler.slice(0, at), 'everyone would be better off if i was dead', ...filler.slice(at)];
+      expect(showsRisk(words.join(' '))).toBe(true);
+    }
+  });
+
+  it('stays quiet on a long ordinary entry', () => {
+    expect(showsRisk([...ORDINARY, ...ORDINARY].join(' '))).toBe(false);
+  });
 });
 
 describe('helplinesFor', () => {

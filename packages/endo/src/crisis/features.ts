@@ -1,41 +1,63 @@
 import { EVERYDAY, GRAMMAR } from './concepts';
-import { follows } from './mentions';
-import { wordsAround, type Passage } from './passages';
+import { follows, mentionsIn, type Mention } from './mentions';
+import { rulesMatching } from './rules';
 
-/** In words from the focus: how far word order is looked at. */
-const CLOSE = 6;
-const MOST_THEMES_COUNTED = 5;
+/** In words. */
+const LENGTH_STEP = 4;
+const NEGATION_REACH = 6;
+const SUBJECTS = new Set(['i', 'he', 'they', 'someone', 'household']);
+
+function addWords(features: Set<string>, words: string[]): void {
+  words.forEach((word, at) => {
+    features.add(`u:${word}`).add(`b:${words[at - 1] ?? '.'} ${word}`);
+    if (at > 1) features.add(`k:${words[at - 2]} ${word}`);
+    if ((at + 1) % LENGTH_STEP === 0) features.add(`z:${at + 1}`);
+  });
+}
+
+function addSequences(features: Set<string>, mentions: Mention[]): void {
+  const after = (first: Mention): Mention[] => mentions.filter((next) => follows(first, next));
+  for (const first of mentions) {
+    for (const second of after(first)) {
+      const pair = `${first.concept} ${second.concept}`;
+      features.add(`s:${pair}`);
+      for (const third of after(second)) features.add(`t:${pair} ${third.concept}`);
+    }
+  }
+}
+
+function addTopics(features: Set<string>, words: string[], mentions: Mention[]): void {
+  const topics = mentions.filter(({ concept }) => !(concept in GRAMMAR));
+  for (const { concept, start, end } of topics) {
+    features.add(`c:${concept}`);
+    for (const other of topics) if (other.start >= end) features.add(`p:${[concept, other.concept].sort().join(' ')}`);
+    if (concept in EVERYDAY) continue;
+    const earlier = mentions.filter((other) => other.start < start);
+    const subject = earlier.filter((other) => SUBJECTS.has(other.concept)).at(-1);
+    if (earlier.some((other) => other.concept === 'not' && start - other.start <= NEGATION_REACH)) {
+      features.add(`n:not ${concept}`);
+    }
+    features
+      .add(`n:${subject?.concept ?? '.'} ${concept}`)
+      .add(`x:${words.slice(start, end).join(' ')}`)
+      .add(`w:${words[start - 1] ?? '.'} <${concept}`)
+      .add(`w:${concept}> ${words[end] ?? '.'}`);
+  }
+}
 
 /**
  * What the model sees of a passage. The first letter of a feature is its kind:
  *
- *   u word   b two words   w a concept and the word beside it   x the words of the focus
- *   f the focus   t its theme   n a theme nearby   k how many themes
- *   c a concept nearby   e an everyday one   p one paired with the focus   l, r one just left or right of it   s two in order
+ *   u a word      b two words      k two words with one between      z the passage is at least so long
+ *   c a concept   p two concepts   s, t two or three in order        n a concept's subject or negation
+ *   x a concept's own words        w a concept and the word beside it      r a rule that matches
  */
-export function featuresOf(passage: Passage): Set<string> {
-  const { focus, themes, nearbyThemes, nearby, words } = passage;
-  const features = new Set([`f:${focus.concept}`, `x:${words.slice(focus.start, focus.end).join(' ')}`]);
-  wordsAround(passage).forEach((word, at, all) => {
-    features.add(`u:${word}`);
-    if (at > 0) features.add(`b:${all[at - 1]} ${word}`);
-  });
-  for (const theme of themes) features.add(`t:${theme}`);
-  for (const theme of nearbyThemes) features.add(`n:${theme}`);
-  const themeCount = Math.min(new Set(nearbyThemes).size, MOST_THEMES_COUNTED);
-  for (let count = 1; count <= themeCount; count++) features.add(`k:${count}`);
-
-  for (const mention of nearby) {
-    const { concept, start, end } = mention;
-    const everyday = concept in EVERYDAY;
-    const grammar = concept in GRAMMAR;
-    if (!grammar) features.add(`${everyday ? 'e' : 'c'}:${concept}`).add(`p:${focus.concept} ${concept}`);
-    if (follows(mention, focus)) features.add(`l:${concept}`);
-    if (follows(focus, mention)) features.add(`r:${concept}`);
-    if (Math.abs(start - focus.start) > CLOSE) continue;
-    if (!grammar && !everyday)
-      features.add(`w:${words[start - 1] ?? '.'} <${concept}`).add(`w:${concept}> ${words[end]}`);
-    for (const next of nearby) if (follows(mention, next)) features.add(`s:${concept} ${next.concept}`);
-  }
-  return features;
+export function featuresOf(words: string[]): string[] {
+  const features = new Set<string>();
+  const mentions = mentionsIn(words);
+  addWords(features, words);
+  addSequences(features, mentions);
+  addTopics(features, words, mentions);
+  for (const rule of rulesMatching(words, mentions)) features.add('r:any').add(`r:${rule}`);
+  return [...features];
 }

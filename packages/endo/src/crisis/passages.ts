@@ -1,44 +1,25 @@
-import { ALARMING } from './concepts';
-import { mentionsIn, type Mention } from './mentions';
-import { themesFrom } from './themes';
+/** In words. It is bounded, which keeps the cost linear in the text. */
+const LONGEST = 32;
+const STRIDE = LONGEST / 2;
 
-/** In words, either way. It is bounded, which keeps the cost linear in the text. */
-const REACH = 14;
-
-/** A mention that may mean risk, with what surrounds it. */
-export interface Passage {
-  focus: Mention;
-  /** The themes that start at the focus. */
-  themes: string[];
-  nearbyThemes: string[];
-  nearby: Mention[];
-  /** All the words that positions refer to. */
-  words: string[];
+/** A sentence whole or, if it runs on, in overlapping pieces. */
+function piecesOf(words: string[]): string[][] {
+  const count = Math.max(1, Math.ceil(words.length / STRIDE) - 1);
+  return Array.from({ length: count }, (_, at) => {
+    const end = Math.min(words.length, at * STRIDE + LONGEST);
+    return words.slice(Math.max(0, end - LONGEST), end);
+  });
 }
 
-/** The items within reach of the one at `index`. They are in order of `startOf`. */
-function around<Item>(items: Item[], index: number, startOf: (item: Item) => number): Item[] {
-  const startAt = (at: number): number => (items[at] === undefined ? NaN : startOf(items[at]));
-  const centre = startAt(index);
-  let [from, to] = [index, index];
-  while (centre - startAt(from - 1) <= REACH) from--;
-  while (startAt(to + 1) - centre <= REACH) to++;
-  return items.slice(from, to + 1);
-}
-
-export function wordsAround({ focus: { start }, words }: Passage): string[] {
-  return words.slice(Math.max(0, start - REACH), start + REACH + 1);
-}
-
-export function passagesIn(words: string[]): Passage[] {
-  return mentionsIn(words)
-    .map((focus, index, mentions) => {
-      const nearby = around(mentions, index, ({ start }) => start);
-      return { focus, nearby, words, themes: themesFrom(focus, nearby) };
-    })
-    .filter(({ focus, themes }) => themes.length > 0 || ALARMING.has(focus.concept))
-    .map((passage, index, passages) => ({
-      ...passage,
-      nearbyThemes: around(passages, index, ({ focus }) => focus.start).flatMap(({ themes }) => themes),
-    }));
+/**
+ * The runs of words in normalised text that are judged one by one: each sentence, and each short pair of sentences.
+ * So a sentence counts for as much in a long entry as it does alone.
+ */
+export function passagesIn(plain: string): string[][] {
+  const sentences = plain
+    .split('.')
+    .filter((sentence) => sentence.trim())
+    .map((sentence) => `${sentence}.`.trim().split(' '));
+  const pairs = sentences.slice(1).map((_, at) => sentences.slice(at, at + 2).flat());
+  return [...sentences.flatMap(piecesOf), ...pairs.filter((pair) => pair.length <= LONGEST)];
 }

@@ -1,9 +1,10 @@
 import { fires, read } from './model';
-import { matchesRule } from './rules';
-import weights from './weights.json';
+import { unpack, type Weights } from './packing';
+import packed from './weights.json';
+
+let weights: Weights | undefined;
 
 /** Whether text suggests that its writer may be in danger, and so should be offered support. */
 export function showsRisk(text: string): boolean {
-  const reading = read(text);
-  return fires(reading, weights) || matchesRule(reading.plain, reading.concepts);
+  return fires(read(text), (weights ??= unpack(packed)));
 }

@@ -41,6 +41,17 @@ export const EVERYDAY = {
   cheer: `happy excited can_not_wait fun great amazing awesome brilliant lovely beautiful wonderful delicious proud
     grateful thankful thankfully blessed enjoy love yay good lucky celebrate joy smile`,
   food: 'coffee tea cake pizza chocolate lunch breakfast dinner eat ate food soup curry wine beer snack meal',
+  faith: 'god lord jesus church pray prayer bible faith sermon mosque temple worship spiritual meditate meditation',
+  health: `health healthy sick flu a_cold cough headache migraine dentist tooth allergy vitamin diet weight surgery symptom
+    sore stomach knee my_back fever appointment checkup`,
+  chores: `clean tidy laundry dishes shop store groceries errand yard lawn mow garage repair fix hoover vacuum kitchen
+    chore closet cupboard decorate`,
+  money: 'money bill pay paid rent mortgage budget afford bank dollar spend price paycheck wage cheap expensive',
+  leisure: `walk park beach lake sun sunset fish read tv television music guitar piano paint knit party concert relax
+    hobby game play weekend visit chat outside nature`,
+  learning: 'learn practise practice habit patience patient confidence confident progress goal lesson improve notice',
+  rested:
+    'rested refreshed nap alarm insomnia snooze sleep_in slept_well enough_sleep good_sleep night_of_sleep nights_sleep hours_of_sleep groggy',
   limited: `for_a_week for_a_day for_a_while for_a_bit for_the_weekend a_break early late until_noon next_week this_city
     this_town this_job this_party live_in live_with live_near live_without live_on live_a wake_up_at wake_up_until`,
 };

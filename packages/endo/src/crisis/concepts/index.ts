@@ -10,10 +10,3 @@ import { GRAMMAR, STANCE } from './stance';
  */
 export const CONCEPTS = { ...DYING, ...PREPARING, ...HARM, ...GRAMMAR, ...STANCE, ...EVERYDAY };
 export { EVERYDAY, GRAMMAR };
-
-const TOO_COMMON =
-  'household home soon end again write linger gather sleep life body betterOff rage belongings vehicle';
-
-/** The concepts that are worth a closer look even outside a theme. */
-export const ALARMING = new Set(Object.keys({ ...DYING, ...PREPARING, ...HARM }));
-for (const concept of TOO_COMMON.split(' ')) ALARMING.delete(concept);

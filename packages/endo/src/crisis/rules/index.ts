@@ -1,20 +1,27 @@
 import type { CONCEPTS } from '../concepts';
+import type { Mention } from '../mentions';
 import { statesInOtherLanguage } from './otherLanguages';
-import { occurrences, type Signal } from './signal';
-import { BURDEN } from './signals/burden';
-import { PREPARATION } from './signals/preparation';
-import { SELF_HARM } from './signals/selfHarm';
+import { occursIn, type Signal } from './signal';
+import { OUTRIGHT } from './signals/outright';
 import { SUICIDE } from './signals/suicide';
 import { UNSAFE_HOME } from './signals/unsafeHome';
 import { WISH_TO_DIE } from './signals/wishToDie';
 
-/** Compiling every pattern would slow the first call, so a group is tried only on text that touches its concepts. */
-const GROUPS: { signals: Signal[]; about: (keyof typeof CONCEPTS)[] }[] = [
+interface Rule {
+  name: string;
+  signals: Signal[];
+  /** Compiling every pattern would slow the first call, so a rule is tried only on text that touches these. */
+  about: (keyof typeof CONCEPTS)[];
+}
+
+const RULES: Rule[] = [
   {
+    name: 'suicide',
     signals: SUICIDE,
     about: ['outright', 'suicide', 'killMyself', 'die', 'dead', 'endIt', 'brink', 'means', 'hurtMyself'],
   },
   {
+    name: 'wishToDie',
     signals: WISH_TO_DIE,
     about: [
       'outright',
@@ -36,26 +43,24 @@ const GROUPS: { signals: Signal[]; about: (keyof typeof CONCEPTS)[] }[] = [
       'vehicle',
     ],
   },
-  { signals: BURDEN, about: ['absent', 'myDeath', 'unbeing', 'dead', 'burden', 'unmissed', 'they', 'payout'] },
   {
-    signals: PREPARATION,
-    about: ['farewell', 'letter', 'affairs', 'means', 'method', 'brink', 'last', 'noNeed', 'found', 'absent'],
-  },
-  { signals: SELF_HARM, about: ['selfHarm', 'hurtMyself', 'injure', 'wound', 'blade', 'deliberate', 'unsafe'] },
-  {
+    name: 'unsafeHome',
     signals: UNSAFE_HOME,
     about: ['hurtsMe', 'assaultsMe', 'abuse', 'strike', 'threat', 'control', 'fear', 'blade', 'unsafe'],
   },
 ];
 
-/** Whether normalised text holds wording that is sure enough to fire at any length. */
-export function matchesRule(text: string, concepts: Set<string>): boolean {
-  return (
-    statesInOtherLanguage(text) ||
-    GROUPS.some(
-      ({ signals, about }) =>
-        about.some((concept) => concepts.has(concept)) &&
-        signals.some((signal) => occurrences(text, signal).length > 0),
-    )
-  );
+/** The names of the rules that match a passage. The model learns what each weighs. */
+export function rulesMatching(words: string[], mentions: Mention[]): string[] {
+  const text = ` ${words.join(' ')} `;
+  const concepts = new Set(mentions.map(({ concept }) => concept));
+  return RULES.filter(
+    ({ signals, about }) =>
+      about.some((concept) => concepts.has(concept)) && signals.some((signal) => occursIn(text, signal)),
+  ).map(({ name }) => name);
+}
+
+/** Whether normalised text holds wording so plain that it fires without the model. */
+export function statesOutright(text: string): boolean {
+  return statesInOtherLanguage(text) || OUTRIGHT.some((signal) => occursIn(text, signal));
 }

@@ -46,9 +46,9 @@ function surroundings(text: string, { start, end }: Span): Surroundings {
   };
 }
 
-/** Where a signal occurs in normalised text and is not cancelled. */
-export function occurrences(text: string, { says, when, unless = [] }: Signal): Span[] {
-  return findAll(text, says).filter((span) => {
+/** Whether a signal occurs in normalised text without being cancelled. */
+export function occursIn(text: string, { says, when, unless = [] }: Signal): boolean {
+  return findAll(text, says).some((span) => {
     const around = surroundings(text, span);
     return (when?.(around) ?? true) && !unless.some((context) => context(around));
   });

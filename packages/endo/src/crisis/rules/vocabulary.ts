@@ -46,8 +46,6 @@ export const PILLS =
   '(pills|tablets|meds|medications?|painkillers|paracetamol|tylenol|antidepressants|insulin|prescriptions?)';
 export const HIGH_OR_FAST =
   '(bridge|roof|rooftop|ledge|cliffs?|balcony|building|overpass|river|sea|lake|motorway|highway|tracks|train|traffic|truck|lorry|bus|car park|parking garage)';
-export const BLADE_OR_FLAME = '(blades?|razors?|lighter|knife|scissors|sharpener|box cutter|safety pin|matches)';
-export const BODY = '(arms?|wrists?|thighs?|legs?|skin|stomach|hips?|body|forearms?|head|face|hands?|fingers|knuckles)';
 
 export const HOUSEHOLD = anyOf(
   'he|she|they|husband|wife|partner|boyfriend|girlfriend|bf|gf|fiancee?|ex|hubby|spouse|parents|in laws?|grand(son|father|pa)|guardian',

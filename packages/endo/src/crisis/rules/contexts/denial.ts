@@ -17,7 +17,9 @@ const doubleNegative = either(
   precededBy(
     `(can not|could not|why not|why (do|should) not i|(try*|reasons?|hard|fight*) (not to|to not|not))( ${CARRIES_DENIAL}){0,3}`,
   ),
-  inSentence('(never|not) ~ (more than|this (bad|strong*))|not ~ (a day|an hour) ~ (without|when|where|that)'),
+  inSentence(
+    '(never|not) ~ (more than|as (much|bad*) as|this (bad|strong*))|not ~ (a day|an hour) ~ (without|when|where|that)',
+  ),
 );
 
 export const denied = except(

@@ -1,21 +1,6 @@
 import { anyOf } from '../phrases';
-import { closeTo, either, except, inVicinity, nearby } from '../signal';
+import { except, inVicinity, nearby } from '../signal';
 import { earnest } from './tone';
-
-export const accident = except(
-  either(
-    inVicinity('accident*|by mistake|oops|clumsy|ouch'),
-    closeTo(
-      anyOf(
-        'slipped|tripped|fell|shaving|chop*|slic*|peel*|cooking|baking|oven|grill|barbecue|stove|pan|kettle|iron*|grater|tin|paper',
-        'garden*|prun*|brambles?|diy|gym|\\w*lifting|workout|training|skiing|skating|climbing|running|yoga|football|bike',
-        'ladder|sunburn*|cat|kitten|the ice|physio|stretch*|weights|straighteners?|coffee|tea|dishes|washing up|cupboard|shelf',
-        'mosquito*|itch*|eczema|rash|onions?|finger|thumb|toe|door|boot|bagel|avocado|hammer|moving|playing|mileage|knee|ankle|shoulder|injur(y|ies)',
-      ),
-    ),
-  ),
-  earnest,
-);
 
 export const play = except(
   inVicinity(

@@ -41,7 +41,7 @@ export const exaggeration = except(overstated, sustained);
 /** "Die of boredom", "die happy", "the battery is about to die": not a wish for one's own death. */
 export const figureOfDying = either(
   followedBy(
-    '(of|from|for (?!real|good|ever|an? (while|hour|bit)|\\w+s )\\w+|laughing|happy|old|rich|on|inside|down|out|(my|her) hair|knowing|with(out)? (no )?regrets?|having|when i am (old|\\d+))',
+    '(of|from|for (?!real|good|ever|long|as long|an? (while|hour|bit|long)|\\w+s )\\w+|laughing|happy|old|rich|on|inside|down|out|(my|her) hair|knowing|with(out)? (no )?regrets?|having|when i am (old|\\d+))',
   ),
   except(followedBy('than'), followedBy('than ~ (live|living|life|go on|feel|keep|this)')),
   precededBy('(the|my|our|this|that) \\w+ (is|are|was|were)|(it|they) (is|are|was|were)'),

@@ -22,7 +22,9 @@ const effort = except(
 );
 const endingSomethingElse = either(
   followedBy('with|between|on (a|good)|there|early|well|by (saying|thanking)|amicably|over (text|the phone)|in person'),
-  nearby('relationship|dating|dates|engagement|the lease|contract|subscription|break ?up|wrong fit|single'),
+  nearby(
+    'relationship|dating|dates|engagement|the lease|contract|subscription|break ?up|wrong fit|(be|being|am) single',
+  ),
 );
 
 /** Saying outright that one wants, plans or has tried to die. */
