@@ -294,3 +294,7 @@ describe('the daily cap', () => {
     expect(stack.gemini.requests).toHaveLength(7);
   });
 });
+
+test('a word rule that could hide nothing is refused', async () => {
+  await expect(setWordRule(stack.journal, '💊', true)).rejects.toThrow('needs a letter or a digit');
+});

@@ -5,7 +5,7 @@ import { wordBefore, type Use } from '../text/sentences';
 import { UNSPACED_WORD } from '../text/words';
 import { isBarePossessive, type IsKnown } from './findPeople';
 
-const LONGEST_UNSPACED_NAME = 6;
+const LONGEST_UNSPACED_NAME = 16;
 
 /** The first word of a name is the person and each later one a surname, so "Priya Raman" starts as "priya" does. */
 export function nameSecrets(named: ReadonlySet<Use>, isKnown: IsKnown): Secret[] {

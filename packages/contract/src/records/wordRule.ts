@@ -5,7 +5,7 @@ import { envelopeSchema } from './envelope';
 /** The person's own say on one word: always hide it from the AI, or never. */
 export const wordRuleSchema = envelopeSchema.extend({
   type: z.literal('wordRule'),
-  word: boundedText('The word', 1, 100),
+  word: boundedText('The word', 1, 100).regex(/[\p{L}\p{N}]/u, 'A word needs a letter or a digit.'),
   hide: z.boolean(),
 });
 export type WordRule = z.infer<typeof wordRuleSchema>;
