@@ -1,5 +1,5 @@
 import type { CoachMessage } from '@growth-journal/contract';
-import { addMessage, answerMessage, moveToEnd, warmUp } from '@growth-journal/endo';
+import { addMessage, answerMessage, moveToEnd, warmUp, type NewMessage } from '@growth-journal/endo';
 import { RuleError } from '@growth-journal/journal';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
@@ -16,7 +16,7 @@ export interface Coach {
   /** When done, the calls left today. */
   task: Task<number | undefined, Answering> | undefined;
   /** Resolves once the message is stored; the reply follows in `task`. */
-  send: (message: { text: string; sceneCardId?: string | null }) => Promise<void>;
+  send: (message: Omit<NewMessage, 'qualityId'>) => Promise<void>;
   retry: (message: CoachMessage) => void;
 }
 

@@ -7,6 +7,8 @@ export interface Drafting<Draft> {
   draft: Partial<Draft> | null;
   update: (change: Partial<Draft>) => void;
   discard: () => void;
+  /** Empties the form after a save that has already removed the stored draft. */
+  clear: () => void;
 }
 
 /** Form state that is written to the journal at every change, so that it outlives Back, a swipe or a kill. */
@@ -25,5 +27,10 @@ export function useDraft<Draft extends object>(key: DraftKey): Drafting<Draft> {
     // If the disk is full the text stays on screen, and Save says so.
     keepDraft(journal, key, next).catch(() => undefined);
   };
-  return { draft, update: (change) => store({ ...draft, ...change }), discard: () => store(null) };
+  return {
+    draft,
+    update: (change) => store({ ...draft, ...change }),
+    discard: () => store(null),
+    clear: () => setDraft({}),
+  };
 }

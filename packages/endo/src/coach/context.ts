@@ -11,7 +11,7 @@ import {
   type SceneCard,
 } from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
-import { getRecord, latestWithdrawal, listChildren, type Journal } from '@growth-journal/journal';
+import { getRecord, latestWithdrawal, listChildren, sendableCitations, type Journal } from '@growth-journal/journal';
 import type { Endo } from '../endo';
 import { cardWording, hideCard, outgoingMoment, sendableMoments } from '../privacy/outgoing';
 import { outgoingOverview, readGrounding, type Grounding } from './grounding';
@@ -34,17 +34,18 @@ const FOCUS_MOMENTS = 15;
  * and none that it cites has changed.
  */
 async function historyOf(journal: Journal, message: CoachMessage): Promise<CoachMessage[]> {
-  const [thread, withdrawnAt] = await Promise.all([
+  // All at once: between one read and the next, the screen would redraw.
+  const [thread, withdrawnAt, citations] = await Promise.all([
     listChildren(journal, 'coachMessage', message.qualityId, HISTORY_READ),
     latestWithdrawal(journal),
+    sendableCitations(journal, message.qualityId, 2 * LIMITS.coachHistory),
   ]);
   const earlier = thread
     .filter(({ role, askedAt, createdAt }) => role === 'user' || (askedAt ?? createdAt) > withdrawnAt)
     .filter(({ createdAt }) => createdAt < message.createdAt)
     .slice(0, LIMITS.coachHistory - 1)
     .reverse();
-  const citedIds = earlier.flatMap(({ citedMomentIds }) => citedMomentIds);
-  const cited = new Map((await sendableMoments(journal, citedIds)).map((moment) => [moment.id, moment]));
+  const cited = new Map(citations.map((moment) => [moment.id, moment]));
   const dateOf = (id: string): string => (cited.has(id) ? `(${dayOfMoment(cited.get(id)!)})` : '');
   const standing = earlier
     .filter(({ citedMomentIds, createdAt }) =>

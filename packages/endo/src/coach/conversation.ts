@@ -10,7 +10,15 @@ import {
   type CoachMessage,
   type ReplyOf,
 } from '@growth-journal/contract';
-import { checked, getRecords, listChildren, type Journal, type Transaction } from '@growth-journal/journal';
+import {
+  checked,
+  getRecords,
+  keepDraft,
+  listChildren,
+  type DraftKey,
+  type Journal,
+  type Transaction,
+} from '@growth-journal/journal';
 import { RemoteError } from '@growth-journal/remote';
 import { showsRisk } from '../crisis';
 import type { Endo } from '../endo';
@@ -27,19 +35,22 @@ async function nextInThread(tx: Transaction, qualityId: string): Promise<string>
   return stampAfter(last?.createdAt ?? null, tx.nowMs);
 }
 
+export interface NewMessage extends Pick<CoachMessage, 'qualityId' | 'text'> {
+  sceneCardId?: string | null;
+  /** The draft that it was typed in, which goes in the same write. */
+  draftKey?: DraftKey;
+}
+
 /** Stores the person's message as pending. Nothing is sent until `answerMessage`. */
 export async function addMessage(
   journal: Journal,
-  {
-    qualityId,
-    text,
-    sceneCardId = null,
-  }: Pick<CoachMessage, 'qualityId' | 'text'> & Partial<Pick<CoachMessage, 'sceneCardId'>>,
+  { qualityId, text, sceneCardId = null, draftKey }: NewMessage,
 ): Promise<CoachMessage> {
   checked(messageSchema, text);
   return journal.write(async (tx) => {
     const createdAt = await nextInThread(tx, qualityId);
     const risk = showsRisk(text);
+    if (draftKey) await keepDraft(tx, draftKey, null);
     return tx.create('coachMessage', {
       qualityId,
       role: 'user',

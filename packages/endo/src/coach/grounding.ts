@@ -19,7 +19,7 @@ import {
 } from '@growth-journal/journal';
 import { cardWording, hideCard, outgoingDimension, qualityName, type CardText } from '../privacy/outgoing';
 import { oldLoopsInARow, tally } from '../scenes/progress';
-import { remembered } from './remembered';
+import { remembered } from '../remembered';
 
 /** What the coach is told of the journal, before hiding. */
 export interface Grounding {

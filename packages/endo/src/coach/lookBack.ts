@@ -1,7 +1,7 @@
 import { LIMITS, type JournalSearch } from '@growth-journal/contract';
 import { searchableTexts, type Journal, type SearchableText } from '@growth-journal/journal';
 import { scoreTexts } from './bm25';
-import { remembered } from './remembered';
+import { remembered } from '../remembered';
 
 /** People misremember when things happened, so a match outside the dates is marked down, not thrown out. */
 const OUTSIDE_DATES = 0.4;

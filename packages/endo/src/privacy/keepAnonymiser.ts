@@ -2,6 +2,7 @@ import { createAnonymiser, loadLexicon, type Anonymiser, type AnonymiserMemory }
 import type { User } from '@growth-journal/contract';
 import { getLocal, listWordRules, setLocal, textsChangedSince, type Journal } from '@growth-journal/journal';
 import { mapInSlices } from '../pacing';
+import { remembered } from '../remembered';
 
 interface Learned {
   /** The journal has been read up to here. */
@@ -42,9 +43,10 @@ export function keepAnonymiser(
     return anonymiser;
   }
 
-  return () => {
-    const next = latest.then(catchUp);
-    latest = next.catch(() => undefined);
-    return next;
-  };
+  return () =>
+    remembered(journal, LEARNED, () => {
+      const next = latest.then(catchUp);
+      latest = next.catch(() => undefined);
+      return next;
+    });
 }

@@ -7,6 +7,13 @@ export {
   settleAnalyses,
   type AnalysisResult,
 } from './analysis';
-export { averageResistance, countMoments, listMoments, latestWithdrawal, type MomentFilter } from './queries';
+export {
+  averageResistance,
+  countMoments,
+  listMoments,
+  latestWithdrawal,
+  sendableCitations,
+  type MomentFilter,
+} from './queries';
 export * from './surveys';
 export * from './writes';

@@ -2,7 +2,7 @@ import { LIMITS } from '@growth-journal/contract';
 import { RemoteError } from '@growth-journal/remote';
 import type { ReactElement } from 'react';
 import { Column, Field, Footer, FormProblem, IconButton, NeedsConnection, Notice, Row, Text } from '@/components/ui';
-import { useDraft, useSubmission, useToday, type Coach } from '@/hooks';
+import { useAccount, useDraft, useSubmission, useToday, type Coach } from '@/hooks';
 import { counted, explain, localTime } from '@/lib/wording';
 import { radius, themedStyles } from '@/theme';
 
@@ -24,9 +24,11 @@ function Outcome({ task }: Pick<Coach, 'task'>): ReactElement | null {
 /** Sending works offline too: the message is kept with Retry, and the device's own crisis check still reads it. */
 export function Composer({ qualityId, coach }: { qualityId: string; coach: Coach }): ReactElement {
   const styles = useStyles();
-  const { draft, update, discard } = useDraft<{ text: string }>(`about:${qualityId}`);
+  const { replicator } = useAccount();
+  const draftKey = `about:${qualityId}` as const;
+  const { draft, update, clear } = useDraft<{ text: string }>(draftKey);
   const text = draft?.text ?? '';
-  const { submit, error, reset } = useSubmission(() => coach.send({ text }).then(discard));
+  const { submit, error, reset } = useSubmission(() => coach.send({ text, draftKey }).then(clear));
   const lines = Math.min(MOST_LINES, text.split('\n').length + Math.floor(text.length / CHARACTERS_PER_LINE));
   return (
     <Footer>
@@ -42,6 +44,8 @@ export function Composer({ qualityId, coach }: { qualityId: string; coach: Coach
             onChangeText={(typed) => {
               update({ text: typed });
               reset();
+              // Now, so that sending need not wait for it.
+              void replicator.freshen();
             }}
             editable={draft !== null}
             multiline
