@@ -1,8 +1,12 @@
 // Checks linear cost without a clock: V8 counts the blocks of our code that run, and scslre reads each pattern.
 import { Session } from 'node:inspector/promises';
+import { setFlagsFromString } from 'node:v8';
 import * as fc from 'fast-check';
 import { analyse } from 'scslre';
 import { afterAll, expect, it } from 'vitest';
+
+// Optimised code drops some counts, and when it takes over depends on the machine's load.
+setFlagsFromString('--no-turbofan --no-maglev');
 
 const session = new Session();
 session.connect();
