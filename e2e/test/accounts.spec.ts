@@ -187,6 +187,12 @@ test('a second tab explains itself, and takes over when the first closes', async
   await second.page.goto(app.url);
   await expect(second.text('open in another tab')).toBeVisible();
   await app.capture('From the first tab');
+  // A busy database worker outlives its tab for a moment, and keeps the files.
+  await page.workers()[0].evaluate(() => {
+    setTimeout(() => {
+      for (const until = Date.now() + 1500; Date.now() < until;);
+    });
+  });
   await page.close();
   await expect(second.row('From the first tab')).toBeVisible();
 });
