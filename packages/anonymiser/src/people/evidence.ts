@@ -38,22 +38,22 @@ function alonePoints(use: Use): number {
   return wordClass === 'month' || (wordClass === 'short' && word.key.length > 1) ? 1 : 0;
 }
 
-const BEFORE_MONTH = /^(?:\d\d?(?:st|nd|rd|th)?|in|since|last|next|early|late|mid|until)$/;
-const AFTER_MONTH = /^(?:\d\d?(?:st|nd|rd|th)?|\d{4})$/;
+const ORDINAL = '\\d\\d?(?:st|nd|rd|th)';
+const JANUARY = new RegExp(
+  `${ORDINAL}(?: of)? jan |jan ${ORDINAL}$|\\bon jan \\d\\d?$|\\b(?:since|early|late|mid) jan $`,
+);
 
-/** "Jan" is a name unless it stands in a date. */
+/** "Jan" is a name unless it can hardly be anything but a date. */
 function isJanuary(use: Use): boolean {
   if (use.word.key !== 'jan' || use.clitic) return false;
   const lead = wordBefore(use);
-  const before = lead?.word.key === 'of' && lead.previous?.word.hasDigit ? lead.previous : lead;
-  if (BEFORE_MONTH.test(before?.word.key ?? '')) return true;
-  return AFTER_MONTH.test(wordAfter(use)?.word.key ?? '') && pointsBefore(use) <= 0;
+  return JANUARY.test([lead?.previous, lead, use, wordAfter(use)].map((near) => near?.word.key).join(' '));
 }
 
 /** `known` says that the profile, the journal or this text has already used the word as a person. */
 export function pointsFor(use: Use, known: boolean): number {
   const { wordClass, word, previous, next } = use;
-  if (isJanuary(use)) return -Infinity;
+  if (!known && isJanuary(use)) return -Infinity;
   if (wordClass === 'never') {
     // Somebody may be called An, or Mrs Holland.
     const titled = previous?.word.leads === 'title' && !word.leads && !GRAMMAR.has(word.key);
