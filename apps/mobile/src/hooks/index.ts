@@ -12,3 +12,4 @@ export * from './useSubmission';
 export * from './useSignOut';
 export * from './useBackInterception';
 export * from './useCardWidth';
+export * from './useListReset';

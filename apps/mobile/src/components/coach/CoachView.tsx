@@ -1,10 +1,10 @@
 import { LIMITS } from '@growth-journal/contract';
 import { readThread, type ThreadEntry } from '@growth-journal/endo';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { SupportOffer } from '@/components/support';
 import { Column, Loaded, NeedsConnection, Page, pageStyles, Text, type EndoModeProps } from '@/components/ui';
-import { useCoach, useJournalQuery, useToday } from '@/hooks';
+import { useCoach, useJournalQuery, useListReset, useToday } from '@/hooks';
 import { friendlyDay } from '@/lib/wording';
 import { Composer } from './Composer';
 import { MessageActions } from './MessageActions';
@@ -34,9 +34,7 @@ export function CoachView({ qualityId, lock }: EndoModeProps): ReactElement {
   // Support stays for as long as Endo has the message in mind, whether the device or the model saw the risk.
   const atRisk = entries.slice(0, LIMITS.coachHistory).flatMap(({ message }) => (message.risk ? message.id : []));
 
-  const list = useRef<FlatList<ThreadEntry>>(null);
-  const newestId = entries[0]?.message.id;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newestId]);
+  const list = useListReset<ThreadEntry>(entries[0]?.message.id);
 
   const foot = (
     <Column>

@@ -1,10 +1,10 @@
 import type { Moment } from '@growth-journal/contract';
 import { dayOfMoment } from '@growth-journal/growth';
 import type { MomentFilter, Stored } from '@growth-journal/journal';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { Column, Loaded, pageStyles, Text } from '@/components/ui';
-import { useMomentPages, useToday } from '@/hooks';
+import { useListReset, useMomentPages, useToday } from '@/hooks';
 import { friendlyDay } from '@/lib/wording';
 import { MomentRow } from './MomentRow';
 
@@ -19,9 +19,7 @@ export function MomentList({ filter, header, empty }: MomentListProps): ReactEle
   const today = useToday();
   const pages = useMomentPages(filter);
   const moments = pages.data ?? [];
-  const list = useRef<FlatList<Stored<Moment>>>(null);
-  const asked = JSON.stringify(filter);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
+  const list = useListReset<Stored<Moment>>(JSON.stringify(filter));
   return (
     <FlatList
       ref={list}
