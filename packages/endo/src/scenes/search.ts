@@ -22,7 +22,8 @@ export async function findScenes(
   onReading?.(reading);
   const { reply, demo } = await endo.ask(scenesRoute, context.request, { signal });
   // A card can repeat any moment that was sent, cited or not, and deleted since or not.
-  const echoes = (await mapInSlices([...context.sent.values()], ({ moment }) => possibleEchoes(moment))).flat();
+  const echoed = reply.cards.length > 0 ? [...context.sent.values()] : [];
+  const echoes = (await mapInSlices(echoed, ({ moment }) => possibleEchoes(moment))).flat();
   const saved = await endo.journal.write((tx) => saveCards(tx, qualityId, { ...reply, demo, echoes }, context));
   return { ...saved, ...reading };
 }
